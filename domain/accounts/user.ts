@@ -1,0 +1,20 @@
+import type { Locale } from '@/locales/locale';
+
+export const ROLES = ['student', 'lecturer'] as const;
+export const DEFAULT_REMINDER_LEAD_MIN = 60;
+
+export type Role = (typeof ROLES)[number];
+
+export interface User {
+  id: string;
+  email: string;
+  fullName: string;
+  role: Role;
+  idNumber: string;
+  locale: Locale;
+  /** An IANA name, such as `Asia/Jakarta`. */
+  timeZone: string;
+  reminderLeadMin: number;
+  pushId: string | null;
+  createdAt: number;
+}

@@ -1,0 +1,2 @@
+/** Jakarta. */
+export const FUNCTIONS_REGION = 'asia-southeast2';

@@ -1,0 +1,3 @@
+export const supervisionEvents = {
+  supervisionStarted: 'Supervision started',
+};

@@ -1,0 +1,4 @@
+import type { auth as english } from '../en/auth';
+import type { IndonesianTranslations } from '../keys';
+
+export const auth: IndonesianTranslations<typeof english> = {};

@@ -1,0 +1,4 @@
+import type { notifications as english } from '../en/notifications';
+import type { IndonesianTranslations } from '../keys';
+
+export const notifications: IndonesianTranslations<typeof english> = {};

@@ -1,0 +1,6 @@
+import type { supervisionEvents as english } from '../en/supervision-events';
+import type { IndonesianTranslations } from '../keys';
+
+export const supervisionEvents: IndonesianTranslations<typeof english> = {
+  supervisionStarted: 'Bimbingan dimulai',
+};

@@ -1,0 +1,9 @@
+import type { validation as english } from '../en/validation';
+import type { IndonesianTranslations } from '../keys';
+
+export const validation: IndonesianTranslations<typeof english> = {
+  required: 'Bagian ini wajib diisi.',
+  chooseOne: 'Pilih salah satu.',
+  tooLong: 'Persingkat menjadi paling banyak {{limit}} karakter.',
+  invalid: 'Periksa kembali isian ini.',
+};
