@@ -1,0 +1,3 @@
+import { createProfile } from '@/functions/src/accounts/create-profile';
+
+export const accountHandlers = { createProfile };

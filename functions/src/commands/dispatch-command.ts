@@ -1,0 +1,61 @@
+import type { CommandName } from '@/domain/commands/command-definitions';
+import { CommandError } from '@/domain/commands/command-error';
+import { DAY_MS } from '@/domain/time';
+import type { Caller, CommandContext } from '@/functions/src/commands/command-context';
+import { commandHandlers } from '@/functions/src/commands/command-handlers';
+import { parseRequest, type ParsedRequest } from '@/functions/src/commands/parse-request';
+import { getTypedCollection } from '@/functions/src/database/collections';
+import { runRecordTransaction } from '@/functions/src/database/record-transaction';
+import { recordFailedRedemption } from '@/functions/src/invites/redemption-rate-limit';
+
+const COMMAND_RESULT_TTL_MS = 7 * DAY_MS;
+
+interface StoredCommandResult {
+  id: string;
+  /** JSON, so that a result's time fields stay numbers. */
+  resultJson: string;
+  expiresAt: number;
+}
+
+async function runHandlerOnce<Name extends CommandName>(
+  context: CommandContext,
+  { commandName, idempotencyKey, input }: ParsedRequest<Name>,
+): Promise<unknown> {
+  const commandResults = getTypedCollection<StoredCommandResult>('commandResults');
+  const id = `${context.actorId}_${commandName}_${idempotencyKey}`;
+
+  const storedResult = await context.transaction.getRecord(commandResults, id);
+  if (storedResult) {
+    return JSON.parse(storedResult.resultJson);
+  }
+
+  const result = (await commandHandlers[commandName](context, input)) ?? null;
+
+  context.transaction.setRecord(commandResults, {
+    id,
+    resultJson: JSON.stringify(result),
+    expiresAt: context.now + COMMAND_RESULT_TTL_MS,
+  });
+  return result;
+}
+
+/** Validates `data` as a command request and runs its handler in one transaction. */
+export async function dispatchCommand(
+  caller: Caller,
+  data: unknown,
+  now: number,
+): Promise<unknown> {
+  const request = parseRequest(data);
+
+  try {
+    return await runRecordTransaction((transaction) =>
+      runHandlerOnce({ transaction, caller, actorId: caller.uid, now }, request),
+    );
+  } catch (error) {
+    // The error rolled the transaction back, so the failed attempt is counted outside it.
+    if (error instanceof CommandError && error.reason === 'invalid_invite_code') {
+      await recordFailedRedemption(caller.uid, now);
+    }
+    throw error;
+  }
+}
