@@ -1,18 +1,31 @@
 import type { SupervisionRecord } from '@/domain/supervisions/supervision';
 
-export type MeetingMode = 'in_person' | 'virtual';
+export const MEETING_MODES = ['in_person', 'virtual'] as const;
+
+export type MeetingMode = (typeof MEETING_MODES)[number];
 export type MeetingStatus = 'requested' | 'approved' | 'declined' | 'cancelled' | 'done';
 
-export interface Meeting extends SupervisionRecord {
+export const SCHEDULED_MEETING_STATUSES: MeetingStatus[] = ['requested', 'approved'];
+
+export interface MeetingVenue {
+  mode: MeetingMode;
+  /** Null unless `mode` is `in_person`. */
+  location: string | null;
+  /** Null unless `mode` is `virtual`. */
+  videoLink: string | null;
+}
+
+/** The fields that the student sets. */
+export interface MeetingFields extends MeetingVenue {
+  startAt: number;
+  durationMin: number;
+  agenda: string;
+}
+
+export interface Meeting extends SupervisionRecord, MeetingFields {
   /** Starts at 1 and rises with each change. */
   version: number;
-  startAt: number;
   endAt: number;
-  durationMin: number;
-  mode: MeetingMode;
-  location: string | null;
-  videoLink: string | null;
-  agenda: string;
   status: MeetingStatus;
   declineReason: string | null;
   minutes: string | null;
