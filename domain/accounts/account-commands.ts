@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { ROLES } from '@/domain/accounts/user';
+import { MAX_REMINDER_LEAD_MIN, MIN_REMINDER_LEAD_MIN, ROLES } from '@/domain/accounts/user';
 import { encodeFieldError } from '@/domain/field-error';
 import { createRequiredTextSchema, createSingleLineSchema } from '@/domain/schemas';
 import { LOCALES } from '@/locales/locale';
@@ -22,6 +22,20 @@ export const profileSchema = z.object({
   timeZone: z.string().refine(isTimeZone, 'expected an IANA time zone'),
 });
 
+// A callable turns undefined into null, so both leave a field unchanged.
+const profileChangesSchema = z.object({
+  fullName: profileSchema.shape.fullName.nullish(),
+  idNumber: profileSchema.shape.idNumber.nullish(),
+  locale: profileSchema.shape.locale.nullish(),
+  timeZone: profileSchema.shape.timeZone.nullish(),
+  reminderLeadMin: z.int().min(MIN_REMINDER_LEAD_MIN).max(MAX_REMINDER_LEAD_MIN).nullish(),
+});
+
+const pushIdInputSchema = z.object({ pushId: createRequiredTextSchema(4096) });
+
 export const accountCommands = {
   createProfile: { input: profileSchema },
+  updateProfile: { input: profileChangesSchema },
+  registerPushId: { input: pushIdInputSchema },
+  unregisterPushId: { input: pushIdInputSchema },
 };

@@ -2,6 +2,8 @@ import type { Locale } from '@/locales/locale';
 
 export const ROLES = ['student', 'lecturer'] as const;
 export const DEFAULT_REMINDER_LEAD_MIN = 60;
+export const MIN_REMINDER_LEAD_MIN = 15;
+export const MAX_REMINDER_LEAD_MIN = 24 * 60;
 
 export type Role = (typeof ROLES)[number];
 

@@ -1,19 +1,19 @@
 import { z } from 'zod';
 
-import { normalizeInviteCode } from '@/domain/invites/invite-code';
+import { INVITE_CODE_LENGTH, normalizeInviteCode } from '@/domain/invites/invite-code';
 import { createTextSchema } from '@/domain/schemas';
 import { thesisTitleSchema } from '@/domain/supervisions/supervision-commands';
+
+const codeSchema = z.string().overwrite(normalizeInviteCode);
 
 export const inviteCommands = {
   createInviteCode: {
     input: z.object({ label: createTextSchema(100).nullish() }),
     result: z.object({ code: z.string() }),
   },
+  revokeInviteCode: { input: z.object({ code: codeSchema.length(INVITE_CODE_LENGTH) }) },
   redeemInviteCode: {
-    input: z.object({
-      code: z.string().overwrite(normalizeInviteCode),
-      thesisTitle: thesisTitleSchema,
-    }),
+    input: z.object({ code: codeSchema, thesisTitle: thesisTitleSchema }),
     result: z.object({ supervisionId: z.string() }),
   },
 };

@@ -1,5 +1,11 @@
-import { createSingleLineSchema } from '@/domain/schemas';
+import { z } from 'zod';
+
+import { createSingleLineSchema, recordIdSchema } from '@/domain/schemas';
 
 export const thesisTitleSchema = createSingleLineSchema(200);
 
-export const supervisionCommands = {};
+export const supervisionCommands = {
+  renameThesis: {
+    input: z.object({ supervisionId: recordIdSchema, thesisTitle: thesisTitleSchema }),
+  },
+};

@@ -1,5 +1,8 @@
 export const DEFAULT_REQUIRED_LOG_ENTRY_COUNT = 8;
 
+/** Per student: a first and a second supervisor. */
+export const MAX_ACTIVE_SUPERVISION_COUNT = 2;
+
 export type SupervisionStatus = 'active' | 'completed' | 'archived';
 
 export interface Supervision {

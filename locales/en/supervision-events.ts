@@ -1,3 +1,4 @@
 export const supervisionEvents = {
   supervisionStarted: 'Supervision started',
+  thesisRenamed: 'Thesis title changed to “{{thesisTitle}}”',
 };

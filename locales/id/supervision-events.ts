@@ -3,4 +3,5 @@ import type { IndonesianTranslations } from '../keys';
 
 export const supervisionEvents: IndonesianTranslations<typeof english> = {
   supervisionStarted: 'Bimbingan dimulai',
+  thesisRenamed: 'Judul tugas akhir diubah menjadi “{{thesisTitle}}”',
 };

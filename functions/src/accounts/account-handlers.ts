@@ -1,3 +1,5 @@
 import { createProfile } from '@/functions/src/accounts/create-profile';
+import { registerPushId, unregisterPushId } from '@/functions/src/accounts/push-registration';
+import { updateProfile } from '@/functions/src/accounts/update-profile';
 
-export const accountHandlers = { createProfile };
+export const accountHandlers = { createProfile, updateProfile, registerPushId, unregisterPushId };

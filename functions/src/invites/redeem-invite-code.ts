@@ -3,7 +3,6 @@ import { randomUUID } from 'node:crypto';
 import type { User } from '@/domain/accounts/user';
 import type { CommandResult, ParsedInput } from '@/domain/commands/command-definitions';
 import { CommandError } from '@/domain/commands/command-error';
-import type { EventContent } from '@/domain/history/event-content';
 import { INVITE_CODE_LENGTH, isInvitePending } from '@/domain/invites/invite-code';
 import {
   DEFAULT_REQUIRED_LOG_ENTRY_COUNT,
@@ -12,9 +11,9 @@ import {
 import { loadCurrentUser } from '@/functions/src/commands/authorization';
 import type { CommandContext } from '@/functions/src/commands/command-context';
 import { getCollection } from '@/functions/src/database/collections';
-import { createActivityEvent } from '@/functions/src/history/create-activity-event';
 import { assertRedemptionAllowed } from '@/functions/src/invites/redemption-rate-limit';
-import { createNotification } from '@/functions/src/notifications/create-notification';
+import { assertLinkAllowed } from '@/functions/src/supervisions/linking-limits';
+import { recordSupervisionChange } from '@/functions/src/supervisions/record-supervision-change';
 
 async function loadInvitingLecturer(
   { transaction, now }: CommandContext,
@@ -41,6 +40,7 @@ export async function redeemInviteCode(
   const student = await loadCurrentUser(context, 'student');
   await assertRedemptionAllowed(context);
   const lecturer = await loadInvitingLecturer(context, code);
+  await assertLinkAllowed(context.transaction, student.id, lecturer.id);
 
   const supervision: Supervision = {
     id: randomUUID(),
@@ -61,19 +61,7 @@ export async function redeemInviteCode(
   };
   context.transaction.setRecord(getCollection('supervisions'), supervision);
   context.transaction.updateRecord(getCollection('inviteCodes'), code, { usedBy: student.id });
-
-  const content: EventContent = {
-    refType: 'supervision',
-    refId: supervision.id,
-    translationKey: 'supervisionStarted',
-    translationParams: {},
-  };
-  createActivityEvent(context, supervision, { ...content, type: 'status' });
-  createNotification(context, supervision, {
-    ...content,
-    type: 'status_change',
-    userId: lecturer.id,
-  });
+  recordSupervisionChange(context, supervision, 'supervisionStarted');
 
   return { supervisionId: supervision.id };
 }

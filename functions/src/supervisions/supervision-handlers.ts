@@ -1,1 +1,3 @@
-export const supervisionHandlers = {};
+import { renameThesis } from '@/functions/src/supervisions/rename-thesis';
+
+export const supervisionHandlers = { renameThesis };
