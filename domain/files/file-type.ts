@@ -1,0 +1,44 @@
+export interface FileType {
+  extension: 'pdf' | 'doc' | 'docx' | 'odt' | 'rtf';
+  mimeType: string;
+  /** The Uniform Type Identifier, by which iOS selects the apps that open a file. */
+  uti: string;
+}
+
+const FILE_TYPES: FileType[] = [
+  { extension: 'pdf', mimeType: 'application/pdf', uti: 'com.adobe.pdf' },
+  { extension: 'doc', mimeType: 'application/msword', uti: 'com.microsoft.word.doc' },
+  {
+    extension: 'docx',
+    mimeType: 'application/vnd.openxmlformats-officedocument.wordprocessingml.document',
+    uti: 'org.openxmlformats.wordprocessingml.document',
+  },
+  {
+    extension: 'odt',
+    mimeType: 'application/vnd.oasis.opendocument.text',
+    uti: 'org.oasis-open.opendocument.text',
+  },
+  { extension: 'rtf', mimeType: 'application/rtf', uti: 'public.rtf' },
+];
+
+const MIME_TYPE_ALIASES = new Map([
+  ['application/x-pdf', 'application/pdf'],
+  ['application/vnd.ms-word', 'application/msword'],
+  ['application/x-rtf', 'application/rtf'],
+  ['text/rtf', 'application/rtf'],
+]);
+
+export function findFileTypeByMimeType(mimeType: string): FileType | null {
+  const mediaType = mimeType.replace(/;.*/, '').trim().toLowerCase();
+  const canonicalType = MIME_TYPE_ALIASES.get(mediaType) ?? mediaType;
+
+  return FILE_TYPES.find((fileType) => fileType.mimeType === canonicalType) ?? null;
+}
+
+/** The extension takes precedence, because document pickers report missing or wrong MIME types. */
+export function resolveFileType(fileName: string, mimeType: string | null): FileType | null {
+  const normalizedName = fileName.trim().toLowerCase();
+  const fileType = FILE_TYPES.find(({ extension }) => normalizedName.endsWith(`.${extension}`));
+
+  return fileType ?? findFileTypeByMimeType(mimeType ?? '');
+}
