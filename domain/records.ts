@@ -6,6 +6,7 @@ import type { InviteCode } from '@/domain/invites/invite-code';
 import type { Meeting } from '@/domain/meetings/meeting';
 import type { Message } from '@/domain/messages/message';
 import type { Notification } from '@/domain/notifications/notification';
+import type { OfficeHours } from '@/domain/office-hours/office-hours';
 import type { Note } from '@/domain/reviews/note';
 import type { LogEntry } from '@/domain/supervision-log/log-entry';
 import type { Supervision } from '@/domain/supervisions/supervision';
@@ -23,4 +24,5 @@ export interface ReadableRecords {
   notifications: Notification;
   activityEvents: ActivityEvent;
   logEntries: LogEntry;
+  officeHours: OfficeHours;
 }

@@ -14,6 +14,10 @@ export function canApproveMeeting(meeting: Meeting, now: number): boolean {
   return meeting.status === 'requested' && now < meeting.startAt;
 }
 
+export function isMeetingUnanswered(meeting: Meeting, now: number): boolean {
+  return meeting.status === 'requested' && meeting.startAt <= now;
+}
+
 /** An unanswered or declined request stays editable after its start, to be sent for a new time. */
 export function canEditMeeting(meeting: Meeting, now: number): boolean {
   if (meeting.status === 'approved') {

@@ -7,7 +7,7 @@ import { getCollection } from '@/functions/src/database/collections';
 
 type MemberCollectionName = Exclude<
   keyof ReadableRecords,
-  'users' | 'inviteCodes' | 'notifications'
+  'users' | 'inviteCodes' | 'notifications' | 'officeHours'
 >;
 
 function assertRole(actorId: string, role: Role, expectedRole: Role | undefined): void {

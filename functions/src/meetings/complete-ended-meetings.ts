@@ -6,7 +6,7 @@ import { processDueRecords } from '@/functions/src/jobs/process-due-records';
 import { getMeetingEventContent } from '@/functions/src/meetings/meeting-events';
 import { writeMeetingChanges } from '@/functions/src/meetings/write-meeting-changes';
 
-async function completeMeeting(context: WriteContext, meetingId: string): Promise<void> {
+export async function completeMeeting(context: WriteContext, meetingId: string): Promise<void> {
   const meeting = await context.transaction.getRecord(getCollection('meetings'), meetingId);
   if (!meeting || !canCompleteMeeting(meeting, context.now)) {
     return;

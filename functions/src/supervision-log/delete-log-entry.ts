@@ -1,0 +1,16 @@
+import type { ParsedInput } from '@/domain/commands/command-definitions';
+import { loadActiveSupervision, loadMemberRecord } from '@/functions/src/commands/authorization';
+import type { CommandContext } from '@/functions/src/commands/command-context';
+import { getCollection } from '@/functions/src/database/collections';
+import { publishLogEvent } from '@/functions/src/supervision-log/publish-log-event';
+
+export async function deleteLogEntry(
+  context: CommandContext,
+  { logEntryId }: ParsedInput<'deleteLogEntry'>,
+): Promise<void> {
+  const logEntry = await loadMemberRecord(context, 'logEntries', logEntryId);
+  const supervision = await loadActiveSupervision(context, logEntry.supervisionId, 'lecturer');
+
+  context.transaction.deleteRecord(getCollection('logEntries'), logEntryId);
+  publishLogEvent(context, supervision, 'logEntryDeleted', { heldAt: logEntry.heldAt });
+}
