@@ -38,4 +38,5 @@ export const accountCommands = {
   updateProfile: { input: profileChangesSchema },
   registerPushId: { input: pushIdInputSchema },
   unregisterPushId: { input: pushIdInputSchema },
+  deleteAccount: { input: z.object({}) },
 };

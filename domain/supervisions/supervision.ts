@@ -3,7 +3,9 @@ export const DEFAULT_REQUIRED_LOG_ENTRY_COUNT = 8;
 /** Per student: a first and a second supervisor. */
 export const MAX_ACTIVE_SUPERVISION_COUNT = 2;
 
-export type SupervisionStatus = 'active' | 'completed' | 'archived';
+export const SUPERVISION_STATUSES = ['active', 'completed', 'archived'] as const;
+
+export type SupervisionStatus = (typeof SUPERVISION_STATUSES)[number];
 
 export interface Supervision {
   id: string;

@@ -4,6 +4,10 @@ import type { Supervision } from '@/domain/supervisions/supervision';
 import { loadCurrentUser } from '@/functions/src/commands/authorization';
 import type { CommandContext } from '@/functions/src/commands/command-context';
 import { getCollection } from '@/functions/src/database/collections';
+import {
+  loadPendingMeetingReminders,
+  rescheduleMeetingReminders,
+} from '@/functions/src/reminders/meeting-reminders';
 import { listOwnSupervisions } from '@/functions/src/supervisions/list-own-supervisions';
 
 function getMemberFields({ role, fullName, idNumber }: User): Partial<Supervision> {
@@ -31,8 +35,12 @@ export async function updateProfile(
     updatedUser.fullName !== user.fullName || updatedUser.idNumber !== user.idNumber;
   const supervisions = hasNewIdentity ? await listOwnSupervisions(context) : [];
 
+  const hasNewLeadTime = updatedUser.reminderLeadMin !== user.reminderLeadMin;
+  const reminders = hasNewLeadTime ? await loadPendingMeetingReminders(context, user.id) : [];
+
   transaction.setRecord(getCollection('users'), updatedUser);
   for (const { id } of supervisions) {
     transaction.updateRecord(getCollection('supervisions'), id, getMemberFields(updatedUser));
   }
+  rescheduleMeetingReminders(context, reminders, updatedUser.reminderLeadMin);
 }

@@ -1,6 +1,6 @@
 import type { CommandName } from '@/domain/commands/command-definitions';
-import { CommandError } from '@/domain/commands/command-error';
 import { DAY_MS } from '@/domain/time';
+import { completeAccountDeletion } from '@/functions/src/accounts/delete-account';
 import type { Caller, CommandContext } from '@/functions/src/commands/command-context';
 import { commandHandlers } from '@/functions/src/commands/command-handlers';
 import { parseRequest, type ParsedRequest } from '@/functions/src/commands/parse-request';
@@ -16,6 +16,18 @@ interface StoredCommandResult {
   resultJson: string;
   expiresAt: number;
 }
+
+/** Work that cannot join a command's transaction, but must finish before the command returns. */
+interface CommandHooks {
+  /** Also runs when an idempotency key is reused, so that a retry completes it. */
+  afterCommit?: (uid: string) => Promise<void>;
+  afterRollback?: (error: unknown, uid: string, now: number) => Promise<void>;
+}
+
+const commandHooks: Partial<Record<CommandName, CommandHooks>> = {
+  redeemInviteCode: { afterRollback: recordFailedRedemption },
+  deleteAccount: { afterCommit: completeAccountDeletion },
+};
 
 async function runHandlerOnce<Name extends CommandName>(
   context: CommandContext,
@@ -46,16 +58,15 @@ export async function dispatchCommand(
   now: number,
 ): Promise<unknown> {
   const request = parseRequest(data);
+  const { afterCommit, afterRollback } = commandHooks[request.commandName] ?? {};
 
-  try {
-    return await runRecordTransaction((transaction) =>
-      runHandlerOnce({ transaction, caller, actorId: caller.uid, now }, request),
-    );
-  } catch (error) {
-    // The error rolled the transaction back, so the failed attempt is counted outside it.
-    if (error instanceof CommandError && error.reason === 'invalid_invite_code') {
-      await recordFailedRedemption(caller.uid, now);
-    }
+  const result = await runRecordTransaction((transaction) =>
+    runHandlerOnce({ transaction, caller, actorId: caller.uid, now }, request),
+  ).catch(async (error: unknown) => {
+    await afterRollback?.(error, caller.uid, now);
     throw error;
-  }
+  });
+
+  await afterCommit?.(caller.uid);
+  return result;
 }

@@ -19,7 +19,16 @@ function getFailedRedemptions(): CollectionReference<FailedRedemption> {
   return getTypedCollection('failedRedemptions');
 }
 
-export async function recordFailedRedemption(userId: string, now: number): Promise<void> {
+export async function recordFailedRedemption(
+  error: unknown,
+  userId: string,
+  now: number,
+): Promise<void> {
+  const isInvalidCode = error instanceof CommandError && error.reason === 'invalid_invite_code';
+  if (!isInvalidCode) {
+    return;
+  }
+
   const id = randomUUID();
   await getFailedRedemptions()
     .doc(id)
