@@ -1,1 +1,22 @@
-export const chapterEvents = {};
+export const chapterEvents = {
+  chapterAdded: '{{chapterTitle}} added',
+  chaptersAdded: '{{chapterCount}} chapters added',
+  chapterRenamed: '{{previousTitle}} renamed to {{chapterTitle}}',
+  chapterDeleted: '{{chapterTitle}} deleted',
+  chapterNeedsRevision: '{{chapterTitle}} needs revision',
+  chapterCompleted: '{{chapterTitle}} completed',
+  chapterReopened: '{{chapterTitle}} reopened',
+  revisionRequested: '{{chapterTitle}} needs revision by {{revisionDeadline, dateTime}}',
+  revisionDeadlineChanged: 'Deadline for {{chapterTitle}} moved to {{revisionDeadline, dateTime}}',
+  decisionRestored: 'Last decision on {{chapterTitle}} applies again',
+  draftUploaded: '{{chapterTitle}} v{{version}} uploaded',
+  draftDeleted: '{{chapterTitle}} v{{version}} deleted',
+  noteAdded: 'Note on {{chapterTitle}} v{{version}}',
+  notesAdded_one: 'New note on {{chapterTitle}} v{{version}}',
+  notesAdded_other: '{{count}} new notes on {{chapterTitle}} v{{version}}',
+  notesResolved_one: '{{count}} note on {{chapterTitle}} resolved',
+  notesResolved_other: '{{count}} notes on {{chapterTitle}} resolved',
+  noteDeleted: 'Note on {{chapterTitle}} v{{version}} deleted',
+  replyAdded: 'Reply on {{chapterTitle}} v{{version}}',
+  replyDeleted: 'Reply on {{chapterTitle}} v{{version}} deleted',
+};
