@@ -1,4 +1,5 @@
 import type { ExpoConfig } from 'expo/config';
+import { AndroidConfig, withAndroidColorsNight, withAndroidStyles } from 'expo/config-plugins';
 
 import englishPermissionTexts from './locales/en/ios-permissions.json';
 import { version } from './package.json';
@@ -69,18 +70,6 @@ const config: ExpoConfig = {
       },
     ],
     [
-      '@react-native-community/datetimepicker',
-      {
-        android: {
-          datePicker: { colorAccent: PRIMARY_COLOR },
-          timePicker: {
-            headerBackground: { light: PRIMARY_COLOR.light },
-            numbersSelectorColor: PRIMARY_COLOR,
-          },
-        },
-      },
-    ],
-    [
       '@sentry/react-native/expo',
       { organization: process.env.SENTRY_ORG, project: process.env.SENTRY_PROJECT },
     ],
@@ -94,4 +83,25 @@ const config: ExpoConfig = {
   },
 };
 
-export default config;
+/** Colours Android's alerts and pickers. The picker's own plugin would force a light dialog. */
+function applyAndroidAccentColor(baseConfig: ExpoConfig): ExpoConfig {
+  const styledConfig = withAndroidStyles(baseConfig, (mod) => ({
+    ...mod,
+    modResults: AndroidConfig.Styles.assignStylesValue(mod.modResults, {
+      add: true,
+      parent: AndroidConfig.Styles.getAppThemeGroup(),
+      name: 'colorAccent',
+      value: '@color/colorPrimary',
+    }),
+  }));
+
+  return withAndroidColorsNight(styledConfig, (mod) => ({
+    ...mod,
+    modResults: AndroidConfig.Colors.assignColorValue(mod.modResults, {
+      name: 'colorPrimary',
+      value: PRIMARY_COLOR.dark,
+    }),
+  }));
+}
+
+export default applyAndroidAccentColor(config);
