@@ -1,0 +1,58 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { getDevicePushTokenAsync, unregisterForNotificationsAsync } from 'expo-notifications';
+
+import type { Connectivity } from '@/lib/services';
+
+const PENDING_INVALIDATION_KEY = 'push:pendingInvalidation';
+
+interface PushTokenManager {
+  getToken(): Promise<string | null>;
+  /** Does not wait for the network: the invalidation is retried on each connection until it succeeds. */
+  invalidateToken(): Promise<void>;
+}
+
+async function runPendingInvalidation(): Promise<void> {
+  try {
+    if (await AsyncStorage.getItem(PENDING_INVALIDATION_KEY)) {
+      await unregisterForNotificationsAsync();
+      await AsyncStorage.removeItem(PENDING_INVALIDATION_KEY);
+    }
+  } catch {
+    // Android needs the network to delete a token. The key stays set for the next attempt.
+  }
+}
+
+export function createPushTokenManager(connectivity: Connectivity): PushTokenManager {
+  let lastAttempt = Promise.resolve();
+
+  function scheduleInvalidation(): void {
+    lastAttempt = lastAttempt.then(runPendingInvalidation);
+  }
+
+  connectivity.addListener((isOnline) => {
+    if (isOnline) {
+      scheduleInvalidation();
+    }
+  });
+
+  return {
+    async getToken() {
+      // A later retry would invalidate the token that this call returns.
+      await lastAttempt;
+      await AsyncStorage.removeItem(PENDING_INVALIDATION_KEY);
+
+      try {
+        const token = await getDevicePushTokenAsync();
+        return token.data;
+      } catch {
+        // Android has no token without the network, Play services or google-services.json.
+        return null;
+      }
+    },
+
+    async invalidateToken() {
+      await AsyncStorage.setItem(PENDING_INVALIDATION_KEY, 'true');
+      scheduleInvalidation();
+    },
+  };
+}
