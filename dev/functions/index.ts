@@ -1,7 +1,22 @@
 import { initializeApp } from 'firebase-admin/app';
+import { FieldValue, getFirestore } from 'firebase-admin/firestore';
 
+import { createFakePushSender, type RecordedPush } from '@/dev/fakePush';
 import { createFunctions } from '@/functions/src/create-functions';
+
+async function recordPush(push: RecordedPush): Promise<void> {
+  await getFirestore()
+    .collection('devPushes')
+    .add({ ...push, sentAt: FieldValue.serverTimestamp() });
+}
 
 initializeApp();
 
-export const { runCommand } = createFunctions();
+// runScheduledJobs is omitted: onSchedule never fires without the Pub/Sub emulator.
+export const {
+  runCommand,
+  handleFileRequest,
+  processMessage,
+  handleNotificationWrite,
+  deleteOrphanedChunks,
+} = createFunctions({ pushSender: createFakePushSender(recordPush), pushSecrets: [] });

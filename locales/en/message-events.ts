@@ -1,1 +1,3 @@
-export const messageEvents = {};
+export const messageEvents = {
+  messageReceived: '{{excerpt}}',
+};
