@@ -1,8 +1,7 @@
 /** A chunk and its other fields fit in Firestore's 1 MiB document. */
 export const CHUNK_SIZE_BYTES = 1_000_000;
 
-const FNV_OFFSET_BASIS = 0x811c9dc5;
-const FNV_PRIME = 0x01000193;
+const SDBM_MULTIPLIER = 65_599;
 
 export interface ChunkRange {
   chunkIndex: number;
@@ -19,7 +18,7 @@ export function listChunkRanges(sizeBytes: number): ChunkRange[] {
   });
 }
 
-/** 32-bit FNV-1a. It keeps a resumed upload from reusing chunks of another file of equal size. */
+/** The sdbm hash. It keeps a resumed upload from reusing chunks of another file of equal size. */
 export function calculateChecksum(bytes: Uint8Array): number {
-  return bytes.reduce((hash, byte) => Math.imul(hash ^ byte, FNV_PRIME), FNV_OFFSET_BASIS) >>> 0;
+  return bytes.reduce((hash, byte) => (hash * SDBM_MULTIPLIER + byte) >>> 0, 0);
 }
