@@ -9,7 +9,7 @@ import {
 import { loadActiveSupervision, loadMemberRecord } from '@/functions/src/commands/authorization';
 import type { CommandContext } from '@/functions/src/commands/command-context';
 import { getCollection } from '@/functions/src/database/collections';
-import { assertUnusedId } from '@/functions/src/drafts/assert-unused-id';
+import { assertUnusedIds } from '@/functions/src/drafts/assert-unused-ids';
 import { loadUploadedFile } from '@/functions/src/drafts/load-uploaded-file';
 import { retainFile } from '@/functions/src/files/stored-files';
 import { createActivityEvent } from '@/functions/src/history/create-activity-event';
@@ -23,11 +23,11 @@ export async function createDraft(
   const { transaction, actorId, now } = context;
   const chapter = await loadMemberRecord(context, 'chapters', chapterId);
   const supervision = await loadActiveSupervision(context, chapter.supervisionId, 'student');
-  await assertUnusedId(transaction, 'drafts', draftId);
-  const [file, state] = await Promise.all([
-    loadUploadedFile(transaction, getDraftStorageKey(supervision.id, draftId), uploadedFile),
-    loadReviewState(transaction, chapter),
-  ]);
+  await assertUnusedIds(transaction, 'drafts', [draftId]);
+
+  const storageKey = getDraftStorageKey(supervision.id, draftId);
+  const file = await loadUploadedFile(transaction, storageKey, uploadedFile);
+  const state = await loadReviewState(transaction, chapter);
 
   const draft: Draft = {
     ...file,
@@ -40,7 +40,7 @@ export async function createDraft(
     uploadedAt: now,
   };
   transaction.setRecord(getCollection('drafts'), draft);
-  retainFile(transaction, draft.storageKey);
+  retainFile(transaction, storageKey);
   saveReviewState(context, state, applyUpload(state, draft));
   transaction.updateRecord(getCollection('supervisions'), supervision.id, {
     lastStudentActivityAt: now,

@@ -6,7 +6,7 @@ import { NOTE_DEFAULTS, type Note } from '@/domain/reviews/note';
 import type { ReviewNote } from '@/domain/reviews/review-commands';
 import { loadMemberRecord } from '@/functions/src/commands/authorization';
 import type { CommandContext } from '@/functions/src/commands/command-context';
-import { assertUnusedId } from '@/functions/src/drafts/assert-unused-id';
+import { assertUnusedIds } from '@/functions/src/drafts/assert-unused-ids';
 import { loadUploadedFile } from '@/functions/src/drafts/load-uploaded-file';
 
 async function buildNote(
@@ -15,8 +15,6 @@ async function buildNote(
   { noteId, body, isRevisionRequest, pageNumber = null, attachment }: ReviewNote,
   createdAt: number,
 ): Promise<Note> {
-  await assertUnusedId(transaction, 'notes', noteId);
-
   const storageKey = getAttachmentStorageKey(draft.supervisionId, noteId);
   const file = attachment ? await loadUploadedFile(transaction, storageKey, attachment) : null;
 
@@ -54,8 +52,13 @@ export async function buildReviewNotes(
     );
   }
 
+  const noteIds = notes.map((note) => note.noteId);
+  await assertUnusedIds(context.transaction, 'notes', noteIds);
+
   // The notes are 1 ms apart, so that sorting by time keeps the order in which they were written.
-  return Promise.all(
-    notes.map((note, index) => buildNote(context, draft, note, context.now + index)),
-  );
+  const records: Note[] = [];
+  for (const [index, note] of notes.entries()) {
+    records.push(await buildNote(context, draft, note, context.now + index));
+  }
+  return records;
 }

@@ -71,7 +71,9 @@ export async function deleteNote(
   const [state, thread, quotingEvents] = await Promise.all([
     loadReviewState(transaction, chapter),
     loadThread(context, note),
-    transaction.listRecords(getCollection('activityEvents').where('noteId', '==', noteId)),
+    transaction.listRecords(
+      getCollection('activityEvents').where('noteId', '==', noteId).where('actorId', '==', actorId),
+    ),
   ]);
 
   removeFromThread(context, note, thread);
