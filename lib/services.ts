@@ -71,12 +71,7 @@ export interface PdfExporter {
   exportPdf(html: string, fileName: string): Promise<void>;
 }
 
-/** Everything outside the app's own code. An entry point builds it and passes it to the root. */
-export interface Services {
-  firebase: FirebaseClient;
-  fileStore: FileStore;
-  pushService: PushService;
-  crashReporter: CrashReporter;
+export interface DeviceServices {
   connectivity: Connectivity;
   documentPicker: DocumentPicker;
   fileViewer: FileViewer;
@@ -85,6 +80,14 @@ export interface Services {
   pdfExporter: PdfExporter;
   /** A dialog that is open while it is mounted. */
   DateTimePicker: ComponentType<DateTimePickerProps>;
+}
+
+/** Everything outside the app's own code. An entry point builds it and passes it to the root. */
+export interface Services extends DeviceServices {
+  firebase: FirebaseClient;
+  fileStore: FileStore;
+  pushService: PushService;
+  crashReporter: CrashReporter;
   /** Rendered below the sign-in form. */
   SignInFooter?: ComponentType;
 }

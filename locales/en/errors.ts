@@ -1,1 +1,33 @@
-export const errors = {};
+export const errors = {
+  offline: "You're offline. Connect and try again.",
+  unreachable: "The server didn't answer. Check your connection and try again.",
+  unexpected: 'Something went wrong. Please try again.',
+  wrongPassword: 'Wrong e-mail or password.',
+  emailInUse: 'This e-mail already has an account. Sign in instead.',
+  tooManyAttempts: 'Too many attempts. Wait a few minutes and try again.',
+  accountDisabled: 'This account has been disabled. Contact your faculty.',
+  unauthenticated: "Your sign-in couldn't be confirmed. Try again, or sign out and back in.",
+  command: {
+    invalid_input: "Something you entered wasn't accepted. Check it and try again.",
+    forbidden: "Your account can't do this.",
+    not_found: 'This is no longer available.',
+    already_exists: 'This has already been saved.',
+    invalid_state: "This can't be done any more.",
+    version_conflict: 'This changed while you were looking at it. Check it and try again.',
+    invalid_invite_code: 'Code invalid or expired',
+    upload_incomplete: "The file didn't finish uploading. Try again.",
+    rate_limited: 'Too many wrong codes. Wait an hour and try again.',
+    limit_exceeded: 'The limit has been reached. Remove something and try again.',
+    supervision_inactive: 'This supervision has ended, so it is read-only.',
+    draft_has_notes: "A draft with notes can't be deleted.",
+    time_in_past: 'That time has passed. Choose a later one.',
+    meeting_overlap: 'This overlaps another meeting. Choose a different time.',
+  },
+  file: {
+    unknown_type:
+      "This file's type is unknown. Rename it to end in .pdf, .doc, .docx, .odt or .rtf, then pick it again.",
+    unsupported_type: 'Only PDF, Word (DOC, DOCX), ODT and RTF files can be uploaded.',
+    too_large: 'This file is over the 25 MB limit. Compress its pictures and try again.',
+    empty: 'This file is empty. Save or download it again, then pick it.',
+  },
+};

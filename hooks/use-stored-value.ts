@@ -1,0 +1,32 @@
+import { useQuery, useQueryClient } from '@tanstack/react-query';
+
+import { useServices } from '@/contexts/services-context';
+import { useSession } from '@/contexts/session-context';
+import { loadValue, saveValue } from '@/lib/storage/versioned-storage';
+
+/** The value is undefined until it has been read, and null if there is none. Null deletes it. */
+type StoredValue<Value> = [
+  value: Value | null | undefined,
+  setValue: (value: Value | null) => void,
+];
+
+/** State of the signed-in account that survives a restart. See `storage-keys.ts` for the keys. */
+export function useStoredValue<Value>(storageKey: string): StoredValue<Value> {
+  const { uid } = useSession();
+  const { crashReporter } = useServices();
+  const queryClient = useQueryClient();
+  const queryKey = [uid, storageKey];
+
+  const { data } = useQuery({
+    queryKey,
+    queryFn: () => loadValue<Value>(storageKey),
+    networkMode: 'always',
+  });
+
+  function setValue(value: Value | null): void {
+    queryClient.setQueryData(queryKey, value);
+    saveValue(storageKey, value).catch((error) => crashReporter.reportError(error));
+  }
+
+  return [data, setValue];
+}

@@ -1,0 +1,5 @@
+import type { LiveQuery } from '@/lib/cache/live-query';
+
+export function getProfileQuery(uid: string): LiveQuery<'users'> {
+  return { collection: 'users', documentId: uid };
+}

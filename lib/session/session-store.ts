@@ -1,0 +1,77 @@
+import type { QueryClient } from '@tanstack/react-query';
+import { onAuthStateChanged } from 'firebase/auth';
+
+import { getProfileQuery } from '@/lib/accounts/account-queries';
+import { LiveQueryStore } from '@/lib/cache/live-query-store';
+import { ACTIVE_CHAPTERS_QUERY } from '@/lib/chapters/chapter-queries';
+import type { Account } from '@/lib/launch-state';
+import type { Services } from '@/lib/services';
+import { ACCOUNT_KEY } from '@/lib/storage/storage-keys';
+import { saveValue } from '@/lib/storage/versioned-storage';
+import { SUPERVISIONS_QUERY } from '@/lib/supervisions/supervision-queries';
+
+export interface Session extends Account {
+  liveQueries: LiveQueryStore;
+}
+
+/** Holds the signed-in account: the one stored on the phone at first, then the one Auth reports. */
+export class SessionStore {
+  private session: Session | null = null;
+  private readonly listeners = new Set<() => void>();
+
+  constructor(
+    private readonly services: Services,
+    private readonly queryClient: QueryClient,
+  ) {}
+
+  readonly getSession = (): Session | null => this.session;
+
+  readonly addListener = (listener: () => void): (() => void) => {
+    this.listeners.add(listener);
+    return () => this.listeners.delete(listener);
+  };
+
+  /** Opens `account` with the cached data of its first screen, without waiting for Auth. */
+  async restoreSession(account: Account): Promise<void> {
+    const session = this.createSession(account);
+    const queries = [getProfileQuery(account.uid), SUPERVISIONS_QUERY, ACTIVE_CHAPTERS_QUERY];
+
+    await Promise.all(queries.map((query) => session.liveQueries.restoreQuery(query)));
+    this.session = session;
+  }
+
+  /** Returns the unsubscribe function. */
+  observeAuthState(): () => void {
+    const { firebase, crashReporter } = this.services;
+    crashReporter.setUserId(this.session?.uid ?? null);
+
+    return onAuthStateChanged(firebase.auth, (user) => {
+      if (user?.uid !== this.session?.uid) {
+        const account = user && { uid: user.uid, email: user.email ?? '' };
+        this.replaceSession(account).catch((error) => crashReporter.reportError(error));
+      }
+    });
+  }
+
+  private createSession(account: Account): Session {
+    return {
+      ...account,
+      liveQueries: new LiveQueryStore(account.uid, this.queryClient, this.services),
+    };
+  }
+
+  /** Unsent work stays: after an expired session, the same account's next sign-in finds it. */
+  private async replaceSession(account: Account | null): Promise<void> {
+    const previousSession = this.session;
+
+    this.session = account && this.createSession(account);
+    this.services.crashReporter.setUserId(account?.uid ?? null);
+    this.listeners.forEach((listener) => listener());
+
+    await Promise.all([
+      saveValue(ACCOUNT_KEY, account),
+      previousSession?.liveQueries.closeAndClear(),
+      previousSession && this.services.fileViewer.clearDownloads(),
+    ]);
+  }
+}

@@ -1,0 +1,13 @@
+export const ACCOUNT_KEY = 'account';
+export const LOCALE_KEY = 'locale';
+export const THEME_MODE_KEY = 'themeMode';
+
+/** Data that can be rebuilt from the server. Without `name`, returns the prefix of all such keys. */
+export function getCacheKey(uid: string, name: string = ''): string {
+  return `cache/${uid}/${name}`;
+}
+
+/** Text that exists only on this phone. Without `name`, returns the prefix of all such keys. */
+export function getUnsentKey(uid: string, name: string = ''): string {
+  return `unsent/${uid}/${name}`;
+}
