@@ -1,0 +1,33 @@
+import { Stack } from 'expo-router';
+import { use, type ReactNode } from 'react';
+
+import { CurrentUserContext } from '@/contexts/session-context';
+import { isSheetRoute } from '@/lib/navigation';
+
+export { CrashScreen as ErrorBoundary } from '@/components/root/crash-screen';
+
+// A deep link opens above the tabs, so that it has a way back.
+export const unstable_settings = { anchor: '(tabs)' };
+
+const SCREEN_OPTIONS = { headerShown: false };
+
+const SHEET_OPTIONS = {
+  headerShown: false,
+  presentation: 'transparentModal',
+  animation: 'fade',
+  gestureEnabled: false,
+  contentStyle: { backgroundColor: 'transparent' },
+} as const;
+
+function SignedInStack(): ReactNode {
+  return (
+    <Stack
+      screenOptions={({ route }) => (isSheetRoute(route.name) ? SHEET_OPTIONS : SCREEN_OPTIONS)}
+    />
+  );
+}
+
+export default function SignedInLayout(): ReactNode {
+  // On sign-out the group renders once more before its guard removes it.
+  return use(CurrentUserContext) && <SignedInStack />;
+}

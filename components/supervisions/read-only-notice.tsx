@@ -1,0 +1,20 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Notice } from '@/components/ui/notice';
+import type { Supervision } from '@/domain/supervisions/supervision';
+
+/** Renders nothing for an active supervision. */
+export function ReadOnlyNotice({ supervision }: { supervision: Supervision }): ReactNode {
+  const { t } = useTranslation();
+
+  return (
+    supervision.status !== 'active' && (
+      <Notice
+        variant="neutral"
+        icon="lock-closed"
+        message={t(`supervisions.readOnly.${supervision.status}`)}
+      />
+    )
+  );
+}

@@ -1,0 +1,24 @@
+import type { ReactNode } from 'react';
+
+import { DetailHeader } from '@/components/ui/header';
+import { QueryFallback, type QueryFallbackProps } from '@/components/ui/query-fallback';
+import { Screen } from '@/components/ui/screen';
+import { ScrollContent } from '@/components/ui/scroll-content';
+import { Sheet, useIsSheetRoute } from '@/components/ui/sheet';
+
+/** A whole screen or sheet whose record is not there. `header` defaults to a back button. */
+export function FallbackScreen({
+  header,
+  ...props
+}: QueryFallbackProps & { header?: ReactNode }): ReactNode {
+  const isSheetRoute = useIsSheetRoute();
+  const fallback = <QueryFallback {...props} />;
+
+  return isSheetRoute ? (
+    <Sheet size="compact">{fallback}</Sheet>
+  ) : (
+    <Screen header={header ?? <DetailHeader />}>
+      <ScrollContent>{fallback}</ScrollContent>
+    </Screen>
+  );
+}
