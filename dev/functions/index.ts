@@ -19,4 +19,5 @@ export const {
   processMessage,
   handleNotificationWrite,
   deleteOrphanedChunks,
+  deleteSupervisionRecords,
 } = createFunctions({ pushSender: createFakePushSender(recordPush), pushSecrets: [] });

@@ -1,5 +1,9 @@
 import type { DocumentSnapshot } from 'firebase-admin/firestore';
-import { onDocumentCreated, onDocumentWritten } from 'firebase-functions/firestore';
+import {
+  onDocumentCreated,
+  onDocumentDeleted,
+  onDocumentWritten,
+} from 'firebase-functions/firestore';
 import { onCall, onRequest } from 'firebase-functions/https';
 import { setGlobalOptions, type GlobalOptions } from 'firebase-functions/options';
 import { onSchedule } from 'firebase-functions/scheduler';
@@ -14,6 +18,7 @@ import { handleFileRequest } from '@/functions/src/files/handle-file-request';
 import { runScheduledJobs } from '@/functions/src/jobs/run-scheduled-jobs';
 import { processMessage } from '@/functions/src/messages/process-message';
 import { handleNotificationWrite } from '@/functions/src/push/handle-notification-write';
+import { deleteSupervisionRecords } from '@/functions/src/supervisions/delete-supervision-records';
 
 interface FunctionServices {
   pushSender: PushSender;
@@ -27,7 +32,8 @@ type FunctionName =
   | 'runScheduledJobs'
   | 'processMessage'
   | 'handleNotificationWrite'
-  | 'deleteOrphanedChunks';
+  | 'deleteOrphanedChunks'
+  | 'deleteSupervisionRecords';
 
 function decodeSnapshot<Data>(snapshot: DocumentSnapshot | undefined): Data | null {
   const fields = snapshot?.data();
@@ -74,6 +80,11 @@ export function createFunctions({
     deleteOrphanedChunks: onDocumentWritten(
       { document: 'storedFiles/{fileId}', retry: true },
       ({ data }) => deleteOrphanedChunks(decodeSnapshot(data?.before), decodeSnapshot(data?.after)),
+    ),
+
+    deleteSupervisionRecords: onDocumentDeleted(
+      { document: 'supervisions/{supervisionId}', retry: true, timeoutSeconds: 540 },
+      ({ params }) => deleteSupervisionRecords(params.supervisionId),
     ),
   };
 }

@@ -18,6 +18,7 @@ export const {
   processMessage,
   handleNotificationWrite,
   deleteOrphanedChunks,
+  deleteSupervisionRecords,
 } = createFunctions({
   pushSender: createHttpPushSender(gatewayUrl, gatewayToken),
   pushSecrets: [gatewayToken],
