@@ -48,6 +48,8 @@ const ALLOWED_CALLERS = {
   storedFiles: NO_ACCESS,
   uploads: NO_ACCESS,
   'uploads/owner/fileChunks': NO_ACCESS,
+  downloadTokens: NO_ACCESS,
+  processedMessages: NO_ACCESS,
   devPushes: NO_ACCESS,
 };
 

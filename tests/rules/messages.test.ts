@@ -1,6 +1,7 @@
 import { assertFails, assertSucceeds } from '@firebase/rules-unit-testing';
 import { deleteDoc, doc, serverTimestamp, setDoc, updateDoc } from 'firebase/firestore';
 
+import { MAX_MESSAGE_LENGTH } from '@/domain/messages/message';
 import { isBlankText } from '@/domain/text';
 import {
   getClient,
@@ -9,7 +10,6 @@ import {
   SIGNED_OUT,
 } from '@/tests/rules/rules-environment';
 
-const MAX_MESSAGE_LENGTH = 2000;
 const memberIds = ['student', 'lecturer'];
 
 const VALID_MESSAGE = {

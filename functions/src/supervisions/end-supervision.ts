@@ -1,6 +1,7 @@
 import type { Chapter } from '@/domain/chapters/chapter';
 import type { Notification } from '@/domain/notifications/notification';
 import type { Supervision, SupervisionStatus } from '@/domain/supervisions/supervision';
+import { listOrderedChapters } from '@/functions/src/chapters/chapter-order';
 import { getCollection } from '@/functions/src/database/collections';
 import type { WriteContext } from '@/functions/src/database/record-transaction';
 import {
@@ -8,7 +9,6 @@ import {
   loadSupervisionSchedule,
   type SupervisionSchedule,
 } from '@/functions/src/meetings/cancel-future-meetings';
-import { listChapters } from '@/functions/src/supervisions/supervision-chapters';
 
 /** An active supervision and the records that change when it ends. */
 interface ActiveRecords {
@@ -23,7 +23,7 @@ export async function loadActiveRecords(
   supervision: Supervision,
 ): Promise<ActiveRecords> {
   const [chapters, schedule, unreadNotifications] = await Promise.all([
-    listChapters(context, supervision.id),
+    listOrderedChapters(context.transaction, supervision.id),
     loadSupervisionSchedule(context, supervision.id),
     context.transaction.listRecords(
       getCollection('notifications')

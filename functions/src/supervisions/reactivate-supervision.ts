@@ -1,12 +1,12 @@
 import { CommandError } from '@/domain/commands/command-error';
 import type { Supervision } from '@/domain/supervisions/supervision';
+import { listOrderedChapters } from '@/functions/src/chapters/chapter-order';
 import { loadCurrentUser, loadMemberRecord } from '@/functions/src/commands/authorization';
 import type { CommandContext } from '@/functions/src/commands/command-context';
 import { getCollection } from '@/functions/src/database/collections';
 import { scheduleDeadlineReminders } from '@/functions/src/reminders/deadline-reminders';
 import { assertLinkAllowed } from '@/functions/src/supervisions/linking-limits';
 import { recordSupervisionChange } from '@/functions/src/supervisions/record-supervision-change';
-import { listChapters } from '@/functions/src/supervisions/supervision-chapters';
 
 function assertReactivationAllowed({ id, status, deletedMemberIds }: Supervision): void {
   if (status === 'active') {
@@ -28,7 +28,7 @@ export async function reactivateSupervision(
   const { transaction } = context;
   const supervision = await loadMemberRecord(context, 'supervisions', supervisionId);
   const lecturer = await loadCurrentUser(context, 'lecturer');
-  const chapters = await listChapters(context, supervisionId);
+  const chapters = await listOrderedChapters(transaction, supervisionId);
 
   assertReactivationAllowed(supervision);
   await assertLinkAllowed(transaction, supervision.studentId, lecturer.id);
