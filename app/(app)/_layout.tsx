@@ -23,7 +23,9 @@ function SignedInStack(): ReactNode {
   return (
     <Stack
       screenOptions={({ route }) => (isSheetRoute(route.name) ? SHEET_OPTIONS : SCREEN_OPTIONS)}
-    />
+    >
+      <Stack.Screen name="(tabs)" />
+    </Stack>
   );
 }
 

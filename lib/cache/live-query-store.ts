@@ -1,4 +1,10 @@
-import { hashKey, replaceEqualDeep, type QueryClient, type QueryKey } from '@tanstack/react-query';
+import {
+  hashKey,
+  replaceEqualDeep,
+  timeoutManager,
+  type QueryClient,
+  type QueryKey,
+} from '@tanstack/react-query';
 
 import { MINUTE_MS } from '@/domain/time';
 import type { CachedRecord, QueryDefinition, QueryState } from '@/lib/cache/live-query';
@@ -15,7 +21,7 @@ interface Subscription {
   definition: QueryDefinition;
   observerCount: number;
   removeListener: () => void;
-  idleTimer?: ReturnType<typeof setTimeout>;
+  idleTimer?: ReturnType<typeof timeoutManager.setTimeout>;
 }
 
 /** Keeps the identity of each unchanged record, so that its row does not render again. */
@@ -70,12 +76,12 @@ export class LiveQueryStore {
 
     this.subscriptions.set(queryHash, subscription);
     subscription.observerCount += 1;
-    clearTimeout(subscription.idleTimer);
+    timeoutManager.clearTimeout(subscription.idleTimer);
 
     return () => {
       subscription.observerCount -= 1;
       if (subscription.observerCount === 0 && !this.isClosed) {
-        subscription.idleTimer = setTimeout(() => {
+        subscription.idleTimer = timeoutManager.setTimeout(() => {
           subscription.removeListener();
           this.subscriptions.delete(queryHash);
         }, LISTENER_IDLE_TIMEOUT_MS);
@@ -97,7 +103,7 @@ export class LiveQueryStore {
   closeAndClear(): Promise<void> {
     this.isClosed = true;
     for (const subscription of this.subscriptions.values()) {
-      clearTimeout(subscription.idleTimer);
+      timeoutManager.clearTimeout(subscription.idleTimer);
       subscription.removeListener();
     }
 

@@ -3,7 +3,7 @@ import { File } from 'expo-file-system';
 
 import type { LocalFile } from '@/domain/files/file-store';
 import { MAX_FILE_SIZE_BYTES } from '@/domain/files/validate-file';
-import { deleteIfExists, LOCAL_DIRECTORIES } from '@/lib/device/local-directories';
+import { deleteIfExists, getLocalDirectories } from '@/lib/device/local-directories';
 import type { DocumentPicker } from '@/lib/services';
 
 function createLocalFile(asset: DocumentPickerAsset): LocalFile {
@@ -43,7 +43,7 @@ export function createDocumentPicker(): DocumentPicker {
   let isPicking = false;
 
   // An upload or its retry may read a copy until the process ends, so the next launch deletes it.
-  deleteIfExists(LOCAL_DIRECTORIES.pickedCopies);
+  deleteIfExists(getLocalDirectories().pickedCopies);
 
   return {
     async pickDocument() {

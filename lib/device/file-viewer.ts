@@ -8,7 +8,7 @@ import { resolveFileType } from '@/domain/files/file-type';
 import {
   createDirectory,
   deleteIfExists,
-  LOCAL_DIRECTORIES,
+  getLocalDirectories,
   moveFile,
 } from '@/lib/device/local-directories';
 import { createLocalFileName } from '@/lib/device/local-file-name';
@@ -25,7 +25,7 @@ function getLocalCopy({ fileName, mimeType, storageKey }: StoredFile): File {
   }
 
   const localName = createLocalFileName(fileName, fileType.extension);
-  return new File(LOCAL_DIRECTORIES.downloads, storageKey, localName);
+  return new File(getLocalDirectories().downloads, storageKey, localName);
 }
 
 async function isDownloaded(file: StoredFile): Promise<boolean> {
@@ -34,8 +34,8 @@ async function isDownloaded(file: StoredFile): Promise<boolean> {
 }
 
 async function downloadFile(file: StoredFile, url: string): Promise<void> {
-  createDirectory(LOCAL_DIRECTORIES.partialDownloads);
-  const partialFile = new File(LOCAL_DIRECTORIES.partialDownloads, randomUUID());
+  createDirectory(getLocalDirectories().partialDownloads);
+  const partialFile = new File(getLocalDirectories().partialDownloads, randomUUID());
 
   try {
     await File.downloadFileAsync(url, partialFile);
@@ -81,7 +81,7 @@ async function openFile(file: StoredFile): ReturnType<FileViewer['openFile']> {
 }
 
 async function clearDownloads(): Promise<void> {
-  Object.values(LOCAL_DIRECTORIES).forEach(deleteIfExists);
+  Object.values(getLocalDirectories()).forEach(deleteIfExists);
 }
 
 export const fileViewer: FileViewer = {

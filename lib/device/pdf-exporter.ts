@@ -1,7 +1,7 @@
 import { File } from 'expo-file-system';
 import { printToFileAsync } from 'expo-print';
 
-import { LOCAL_DIRECTORIES, moveFile } from '@/lib/device/local-directories';
+import { getLocalDirectories, moveFile } from '@/lib/device/local-directories';
 import { createLocalFileName } from '@/lib/device/local-file-name';
 import { showShareSheet } from '@/lib/device/share-sheet';
 import type { PdfExporter } from '@/lib/services';
@@ -22,7 +22,10 @@ export const pdfExporter: PdfExporter = {
       textZoom: 100,
     });
 
-    const namedPdf = new File(LOCAL_DIRECTORIES.exportedPdfs, createLocalFileName(fileName, 'pdf'));
+    const namedPdf = new File(
+      getLocalDirectories().exportedPdfs,
+      createLocalFileName(fileName, 'pdf'),
+    );
     moveFile(new File(uri), namedPdf);
 
     await showShareSheet(namedPdf, 'application/pdf');
