@@ -49,6 +49,9 @@ function createNativeProject(platform) {
       ...sharedConfig.moduleNameMapper,
       // The React Native build of Firestore drops connections under Jest.
       '^@firebase/firestore$': path.join(firestoreDirectory, 'dist/index.node.cjs.js'),
+      // The Admin SDK, which fixtures use, needs the Node builds of these.
+      '^jose$': require.resolve('jose'),
+      '^uuid$': require.resolve('uuid'),
     },
   };
 }

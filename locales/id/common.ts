@@ -4,7 +4,7 @@ import type { IndonesianTranslations } from '../keys';
 export const common: IndonesianTranslations<typeof english> = {
   appName: 'Paraf',
   back: 'Kembali',
-  goBack: 'Kembali ke sebelumnya',
+  goBack: 'Kembali',
   cancel: 'Batal',
   close: 'Tutup',
   delete: 'Hapus',

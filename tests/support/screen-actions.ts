@@ -1,0 +1,25 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+
+/** Waits for an enabled control and presses it. `name` also matches any text inside it. */
+export async function pressControl(role, name) {
+  const control = await screen.findByRole(role, { name, disabled: false });
+  await act(async () => fireEvent.press(control));
+}
+
+export function pressButton(name) {
+  return pressControl('button', name);
+}
+
+export async function fillField(label, text) {
+  const input = await screen.findByLabelText(label);
+  await act(async () => fireEvent.changeText(input, text));
+}
+
+export async function pickDateTime(timestamp) {
+  const picker = await screen.findByTestId('date-time-picker');
+  await act(async () => picker.props.onConfirm(timestamp));
+}
+
+export function setOnline(services, isOnline) {
+  return act(async () => services.connectivity.setOnline(isOnline));
+}
