@@ -1,4 +1,3 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import {
   addNotificationResponseReceivedListener,
   getLastNotificationResponse,
@@ -7,21 +6,17 @@ import {
 
 import type { PushService } from '@/domain/notifications/push';
 import { parsePushMessage } from '@/lib/device/push-message';
+import { loadValue, saveValue } from '@/lib/storage/versioned-storage';
 
-const HANDLED_IDS_KEY = 'push:handledResponseIds';
+const HANDLED_IDS_KEY = 'push/handledResponseIds';
 const MAX_STORED_ID_COUNT = 50;
-
-async function loadHandledIds(): Promise<string[]> {
-  const storedIds = await AsyncStorage.getItem(HANDLED_IDS_KEY).catch(() => null);
-  return storedIds?.split('\n') ?? [];
-}
 
 /**
  * Delivers each tap once. The tap that starts the app can arrive both as the last response and as
  * an event, and Android repeats it when it restores the activity after ending the process.
  */
 export function createPushOpenListener(): PushService['onOpen'] {
-  const handledIdsPromise = loadHandledIds();
+  const handledIdsPromise = loadValue<string[]>(HANDLED_IDS_KEY).then((ids) => ids ?? []);
 
   return (handler) => {
     let isSubscribed = true;
@@ -39,10 +34,7 @@ export function createPushOpenListener(): PushService['onOpen'] {
       handledIds.push(responseId);
       handler(message);
 
-      await AsyncStorage.setItem(
-        HANDLED_IDS_KEY,
-        handledIds.slice(-MAX_STORED_ID_COUNT).join('\n'),
-      );
+      await saveValue(HANDLED_IDS_KEY, handledIds.slice(-MAX_STORED_ID_COUNT));
     }
 
     const subscription = addNotificationResponseReceivedListener(handleResponse);

@@ -1,9 +1,9 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { getDevicePushTokenAsync, unregisterForNotificationsAsync } from 'expo-notifications';
 
 import type { Connectivity } from '@/lib/services';
+import { loadValue, saveValue } from '@/lib/storage/versioned-storage';
 
-const PENDING_INVALIDATION_KEY = 'push:pendingInvalidation';
+const PENDING_INVALIDATION_KEY = 'push/pendingInvalidation';
 
 interface PushTokenManager {
   getToken(): Promise<string | null>;
@@ -13,9 +13,9 @@ interface PushTokenManager {
 
 async function runPendingInvalidation(): Promise<void> {
   try {
-    if (await AsyncStorage.getItem(PENDING_INVALIDATION_KEY)) {
+    if (await loadValue<boolean>(PENDING_INVALIDATION_KEY)) {
       await unregisterForNotificationsAsync();
-      await AsyncStorage.removeItem(PENDING_INVALIDATION_KEY);
+      await saveValue(PENDING_INVALIDATION_KEY, null);
     }
   } catch {
     // Android needs the network to delete a token. The key stays set for the next attempt.
@@ -39,7 +39,7 @@ export function createPushTokenManager(connectivity: Connectivity): PushTokenMan
     async getToken() {
       // A later retry would invalidate the token that this call returns.
       await lastAttempt;
-      await AsyncStorage.removeItem(PENDING_INVALIDATION_KEY);
+      await saveValue(PENDING_INVALIDATION_KEY, null);
 
       try {
         const token = await getDevicePushTokenAsync();
@@ -51,7 +51,7 @@ export function createPushTokenManager(connectivity: Connectivity): PushTokenMan
     },
 
     async invalidateToken() {
-      await AsyncStorage.setItem(PENDING_INVALIDATION_KEY, 'true');
+      await saveValue(PENDING_INVALIDATION_KEY, true);
       scheduleInvalidation();
     },
   };
