@@ -1,1 +1,3 @@
-export const students = {};
+export const students = {
+  clearSearch: 'Clear search',
+};
