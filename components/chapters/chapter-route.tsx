@@ -1,0 +1,35 @@
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import { SupervisionRoute } from '@/components/supervisions/supervision-route';
+import { FallbackScreen } from '@/components/ui/fallback-screen';
+import type { Role } from '@/domain/accounts/user';
+import type { Chapter } from '@/domain/chapters/chapter';
+import type { Supervision } from '@/domain/supervisions/supervision';
+import { useChapters } from '@/hooks/chapters/use-chapters';
+
+interface ChapterRouteProps {
+  /** The route is unavailable to the other role. */
+  requiredRole?: Role;
+  children: (chapter: Chapter, supervision: Supervision) => ReactNode;
+}
+
+function ChapterResolver({
+  supervision,
+  children,
+}: Pick<ChapterRouteProps, 'children'> & { supervision: Supervision }): ReactNode {
+  const { chapterId } = useLocalSearchParams<{ chapterId: string }>();
+  const { status, data: chapters } = useChapters(supervision);
+  const chapter = chapters?.find(({ id }) => id === chapterId);
+
+  return chapter ? children(chapter, supervision) : <FallbackScreen status={status} />;
+}
+
+/** Resolves the route's `supervisionId` and `chapterId`, and shows a fallback until both are found. */
+export function ChapterRoute({ requiredRole, children }: ChapterRouteProps): ReactNode {
+  return (
+    <SupervisionRoute requiredRole={requiredRole}>
+      {(supervision) => <ChapterResolver supervision={supervision}>{children}</ChapterResolver>}
+    </SupervisionRoute>
+  );
+}

@@ -1,0 +1,21 @@
+import { findFileTypeByMimeType } from '@/domain/files/file-type';
+import type { Locale } from '@/locales/locale';
+
+const BYTES_PER_KB = 1024;
+const BYTES_PER_MB = 1024 * BYTES_PER_KB;
+const MAX_DISPLAYED_KB = 999;
+
+/** `860 KB`, `2.4 MB` or, in Indonesian, `2,4 MB`. */
+export function formatByteSize(sizeBytes: number, locale: Locale): string {
+  const sizeKb = Math.ceil(sizeBytes / BYTES_PER_KB);
+  if (sizeKb <= MAX_DISPLAYED_KB) {
+    return `${sizeKb} KB`;
+  }
+
+  return `${(sizeBytes / BYTES_PER_MB).toLocaleString(locale, { maximumFractionDigits: 1 })} MB`;
+}
+
+/** `PDF` or `DOCX`. Returns null for a `mimeType` that is not an allowed type. */
+export function formatFileType(mimeType: string): string | null {
+  return findFileTypeByMimeType(mimeType)?.extension.toUpperCase() ?? null;
+}
