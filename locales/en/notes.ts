@@ -1,1 +1,35 @@
-export const notes = {};
+export const notes = {
+  title: 'Notes',
+  status: {
+    comment: 'Comment',
+    open: 'To fix',
+    pendingReview: 'Pending review',
+    resolved: 'Resolved',
+  },
+  page: 'Page {{pageNumber}}',
+  attachment: 'Marked-up file',
+  deleted: 'This note was deleted.',
+  emptyTitle: 'No notes on this version',
+  emptyMessage: {
+    student: "You'll be notified when your supervisor writes one.",
+    lecturer: 'The notes that you send in a review of this version appear here.',
+    readOnly: 'None were written before the supervision ended.',
+  },
+  reply: 'Reply',
+  replyCount_one: '{{count}} reply',
+  replyCount_other: '{{count}} replies',
+  replyLabel: 'Your reply',
+  sendReply: 'Send reply',
+  discardReplyTitle: 'Discard this reply?',
+  discardReplyMessage: "It hasn't been sent.",
+  deleteNote: {
+    label: 'Delete note',
+    title: 'Delete this note?',
+    message: 'Its text and file are removed for both of you, in History too. Any replies stay.',
+  },
+  deleteReply: {
+    label: 'Delete reply',
+    title: 'Delete this reply?',
+    message: 'Its text is removed for both of you, in History too.',
+  },
+};
