@@ -1,4 +1,67 @@
 import type { supervisionLog as english } from '../en/supervision-log';
 import type { IndonesianTranslations } from '../keys';
 
-export const supervisionLog: IndonesianTranslations<typeof english> = {};
+export const supervisionLog: IndonesianTranslations<typeof english> = {
+  title: 'Kartu bimbingan',
+  shortTitle: 'Kartu',
+  progress: '{{signedCount}} dari {{requiredCount}}',
+  progressUnit: 'pertemuan diparaf',
+  progressSummary: '{{signedCount}} dari {{requiredCount}} diparaf',
+  requiredSummary: 'Minimal {{requiredCount}} kali',
+  remaining: '{{remainingCount}} lagi untuk memenuhi jumlah minimal.',
+  reached: 'Jumlah minimal sudah terpenuhi.',
+  emptyTitle: 'Kartu masih kosong',
+  emptyMessages: {
+    student: 'Setelah setiap pertemuan, dosen pembimbing memarafnya di sini.',
+    lecturer: 'Setiap pertemuan yang selesai muncul di sini untuk Anda paraf.',
+    ended: 'Tidak ada pertemuan yang diparaf selama bimbingan ini.',
+  },
+  sign: 'Paraf',
+  signMeeting: 'Paraf pertemuan dengan {{studentName}} pada {{startAt, weekdayDateTime}}',
+  signed: 'Sudah diparaf',
+  notSignedYet: 'Belum diparaf',
+  notSigned: 'Tidak diparaf',
+  withdraw: 'Cabut',
+  withdrawSignature: 'Cabut paraf',
+  withdrawTitle: 'Cabut paraf Anda?',
+  withdrawMeetingMessage:
+    'Pertemuan pada {{heldAt, longDate}} tidak akan dihitung lagi. Anda dapat memarafnya kembali nanti.',
+  withdrawUnplannedMessage:
+    'Konsultasi pada {{heldAt, longDate}} akan dihapus dari kartu, beserta materi dan sarannya.',
+  openMeeting: 'Buka pertemuan',
+  addConsultation: 'Tambah konsultasi',
+  addConsultationHint: 'Untuk konsultasi dengan {{studentName}} yang berlangsung tanpa janji temu.',
+  addAndSign: 'Tambah dan paraf',
+  date: 'Tanggal',
+  topic: 'Materi',
+  advice: 'Saran',
+  optionalAdvice: 'Saran (opsional)',
+  signedInApp: 'Diparaf di aplikasi',
+  changeRequiredCount: 'Ubah jumlah minimal',
+  requiredCountTitle: 'Jumlah minimal',
+  requiredCount: 'Jumlah pertemuan yang harus diparaf',
+  requiredCountHint: 'Sesuai syarat fakultas Anda untuk mendaftar sidang.',
+  exportPdf: 'Ekspor PDF',
+  validation: {
+    requiredCount: 'Masukkan bilangan bulat dari 1 sampai {{limit}}.',
+    futureDate: 'Pilih hari ini atau tanggal sebelumnya.',
+    clockAhead: 'Tanggal itu belum tiba. Periksa tanggal dan jam di ponsel ini.',
+  },
+  pdf: {
+    heading: 'Kartu Bimbingan Tugas Akhir',
+    student: 'Mahasiswa',
+    studentIdNumber: 'NIM',
+    lecturer: 'Dosen pembimbing',
+    lecturerIdNumber: 'NIP/NIDN',
+    signedMeetings: 'Jumlah bimbingan',
+    signedCount: '{{signedCount}} kali (minimal {{requiredCount}})',
+    rowNumber: 'No.',
+    dayAndDate: 'Hari, tanggal',
+    topicAndAdvice: 'Materi dan saran',
+    initials: 'Paraf',
+    noRows: 'Belum ada pertemuan yang diparaf.',
+    placeAndDate: 'Tempat, tanggal:',
+    footnote:
+      'Diekspor dari aplikasi Paraf pada {{exportedAt, dateYear}}, {{exportedAt, time}}. Waktu dalam UTC{{utcOffset}}. “Diparaf di aplikasi” adalah waktu akun dosen pembimbing memaraf baris tersebut. Nama dan nomor induk sesuai isian pemilik akun; Paraf tidak memverifikasi identitas.',
+  },
+};

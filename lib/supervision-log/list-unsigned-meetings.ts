@@ -1,0 +1,12 @@
+import type { Meeting } from '@/domain/meetings/meeting';
+import { isMeetingDone } from '@/domain/meetings/meeting-transitions';
+import type { LogEntry } from '@/domain/supervision-log/log-entry';
+
+/** Returns the done meetings that have no entry in `logEntries`, newest first. */
+export function listUnsignedMeetings(meetings: Meeting[], logEntries: LogEntry[]): Meeting[] {
+  const signedMeetingIds = new Set(logEntries.map(({ meetingId }) => meetingId));
+
+  return meetings
+    .filter((meeting) => isMeetingDone(meeting) && !signedMeetingIds.has(meeting.id))
+    .sort((a, b) => b.startAt - a.startAt);
+}
