@@ -6,9 +6,11 @@ import { thesisTitleSchema } from '@/domain/supervisions/supervision-commands';
 
 const codeSchema = z.string().overwrite(normalizeInviteCode);
 
+export const inviteLabelSchema = createTextSchema(100);
+
 export const inviteCommands = {
   createInviteCode: {
-    input: z.object({ label: createTextSchema(100).nullish() }),
+    input: z.object({ label: inviteLabelSchema.nullish() }),
     result: z.object({ code: z.string() }),
   },
   revokeInviteCode: { input: z.object({ code: codeSchema.length(INVITE_CODE_LENGTH) }) },
