@@ -1,3 +1,4 @@
 export const messageEvents = {
   messageReceived: '{{excerpt}}',
+  draftReferenceReceived: 'Shared a draft',
 };

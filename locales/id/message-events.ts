@@ -3,4 +3,5 @@ import type { IndonesianTranslations } from '../keys';
 
 export const messageEvents: IndonesianTranslations<typeof english> = {
   messageReceived: '{{excerpt}}',
+  draftReferenceReceived: 'Membagikan draf',
 };

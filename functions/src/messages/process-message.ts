@@ -56,8 +56,7 @@ async function applyMessage(
   }
 
   const notification = buildThreadNotification(supervision, message);
-  const shouldNotify =
-    message.readAt === null && !supervision.deletedMemberIds.includes(notification.userId);
+  const shouldNotify = message.readAt === null && supervision.status === 'active';
 
   // The newer message's invocation writes the shared documents, so a burst does not contend.
   if (isSuperseded) {
@@ -86,7 +85,7 @@ async function applyMessage(
 
 /**
  * Updates the thread's summary and notification for a new message, and causes one push unless the
- * message is already read. Calls may repeat and may arrive in any order.
+ * message is already read or the supervision has ended. Calls may repeat and arrive in any order.
  */
 export async function processMessage(pushSender: PushSender, message: Message): Promise<void> {
   const processedMessages = getTypedCollection<ProcessedMessage>('processedMessages');

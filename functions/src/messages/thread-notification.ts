@@ -40,7 +40,7 @@ export function buildThreadNotification(supervision: Supervision, message: Messa
     type: 'new_message',
     refType: 'thread',
     refId: supervision.id,
-    translationKey: 'messageReceived',
+    translationKey: message.body === '' ? 'draftReferenceReceived' : 'messageReceived',
     translationParams: { excerpt: getMessageExcerpt(message) },
   };
 }

@@ -3,10 +3,10 @@ import { createSupervisionFixture } from '@/dev/backend/supervision-fixture';
 import { runCommandAs } from '@/dev/backend/test-user';
 import { createFakePushSender } from '@/dev/fakePush';
 import { HOUR_MS } from '@/domain/time';
-import { getCollection } from '@/functions/src/database/collections';
 import { processMessage } from '@/functions/src/messages/process-message';
 import { handleNotificationWrite } from '@/functions/src/push/handle-notification-write';
 import { getRecord, listRecords } from '@/tests/support/records';
+import { setSupervisionStatus } from '@/tests/support/supervision-status';
 
 const sentAt = Date.now() + HOUR_MS;
 const pushSender = createFakePushSender((push) => pushBodies.push(push.body));
@@ -124,11 +124,24 @@ it('leaves no notification for a message that was read before its trigger ran', 
 
 it('leaves no notification for a deleted account', async () => {
   const message = await createMessage(fixture);
-  await getCollection('supervisions')
-    .doc(fixture.supervisionId)
-    .update({ deletedMemberIds: [fixture.lecturer.uid] });
+  await runCommandAs(fixture.lecturer, 'deleteAccount', {});
 
   await runTriggers(message);
 
   expect(await listThreadNotifications()).toEqual([]);
+});
+
+it('leaves no notification for a supervision that ended before the trigger ran', async () => {
+  const message = await createMessage(fixture);
+  await setSupervisionStatus(fixture, 'archived');
+
+  await runTriggers(message);
+
+  expect(await listThreadNotifications()).toEqual([]);
+});
+
+it('describes a draft reference that has no text', async () => {
+  await runTriggers(await createMessage(fixture, { body: '', draftRef: 'draft-1' }));
+
+  expect(pushBodies).toEqual(['Shared a draft']);
 });
