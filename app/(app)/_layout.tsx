@@ -2,6 +2,7 @@ import { Stack } from 'expo-router';
 import { use, type ReactNode } from 'react';
 
 import { CurrentUserContext } from '@/contexts/session-context';
+import { useMessageQueueFlush } from '@/hooks/chat/use-message-queue-flush';
 import { isSheetRoute } from '@/lib/navigation';
 
 export { CrashScreen as ErrorBoundary } from '@/components/root/crash-screen';
@@ -20,6 +21,8 @@ const SHEET_OPTIONS = {
 } as const;
 
 function SignedInStack(): ReactNode {
+  useMessageQueueFlush();
+
   return (
     <Stack
       screenOptions={({ route }) => (isSheetRoute(route.name) ? SHEET_OPTIONS : SCREEN_OPTIONS)}

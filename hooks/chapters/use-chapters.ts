@@ -11,7 +11,9 @@ export function useActiveChapters(): QueryState<Chapter[]> {
 }
 
 /** The chapters of `supervision`, in order. */
-export function useChapters(supervision: Supervision): QueryState<Chapter[]> {
+export function useChapters(
+  supervision: Pick<Supervision, 'id' | 'status'>,
+): QueryState<Chapter[]> {
   const state = useLiveQuery(
     supervision.status === 'active'
       ? ACTIVE_CHAPTERS_QUERY

@@ -9,7 +9,7 @@ export interface CachedRecord {
 /** A filter on a time field takes a Date. */
 type Filter<Field> = [
   field: Field,
-  operator: '==' | 'in' | '<' | '<=' | '>' | '>=',
+  operator: '==' | '!=' | 'in' | '<' | '<=' | '>' | '>=',
   value: string | boolean | null | Date | readonly string[],
 ];
 

@@ -4,6 +4,7 @@ import { onAuthStateChanged } from 'firebase/auth';
 import { getProfileQuery } from '@/lib/accounts/account-queries';
 import { LiveQueryStore } from '@/lib/cache/live-query-store';
 import { ACTIVE_CHAPTERS_QUERY } from '@/lib/chapters/chapter-queries';
+import { MessageQueue } from '@/lib/chat/message-queue';
 import type { Account } from '@/lib/launch-state';
 import type { Services } from '@/lib/services';
 import { ACCOUNT_KEY } from '@/lib/storage/storage-keys';
@@ -12,6 +13,7 @@ import { SUPERVISIONS_QUERY } from '@/lib/supervisions/supervision-queries';
 
 export interface Session extends Account {
   liveQueries: LiveQueryStore;
+  messageQueue: MessageQueue;
 }
 
 /** Holds the signed-in account: the one stored on the phone at first, then the one Auth reports. */
@@ -57,6 +59,7 @@ export class SessionStore {
     return {
       ...account,
       liveQueries: new LiveQueryStore(account.uid, this.queryClient, this.services),
+      messageQueue: new MessageQueue(account.uid, this.services.crashReporter),
     };
   }
 

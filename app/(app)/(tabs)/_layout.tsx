@@ -4,12 +4,14 @@ import { useTranslation } from 'react-i18next';
 
 import { TabBar, type TabDefinition } from '@/components/root/tab-bar';
 import { useCurrentUser } from '@/contexts/session-context';
+import { useUnreadMessageCount } from '@/hooks/chat/use-unread-message-count';
 import { useSupervisions } from '@/hooks/supervisions/use-supervisions';
 
 export default function TabsLayout(): ReactNode {
   const { t } = useTranslation();
   const isStudent = useCurrentUser().role === 'student';
   const supervisions = useSupervisions().data;
+  const unreadMessageCount = useUnreadMessageCount();
 
   const tabs: TabDefinition[] = [
     isStudent
@@ -19,9 +21,12 @@ export default function TabsLayout(): ReactNode {
       ? { routeName: 'chapters', label: t('tabs.chapters'), icon: 'book' }
       : { routeName: 'reviews', label: t('tabs.reviews'), icon: 'file-tray-full' },
     { routeName: 'meetings', label: t('tabs.meetings'), icon: 'calendar' },
-    isStudent
-      ? { routeName: 'chat', label: t('tabs.chat'), icon: 'chatbubble' }
-      : { routeName: 'chat', label: t('tabs.chats'), icon: 'chatbubbles' },
+    {
+      routeName: 'chat',
+      label: isStudent ? t('tabs.chat') : t('tabs.chats'),
+      icon: isStudent ? 'chatbubble' : 'chatbubbles',
+      badgeCount: unreadMessageCount,
+    },
     { routeName: 'settings', label: t('tabs.settings'), icon: 'settings' },
   ];
 
