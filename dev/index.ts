@@ -8,7 +8,7 @@ import { createEmulatorClient, getEmulatorFunctionsUrl } from '@/dev/emulator-cl
 import { LOOPBACK_HOST } from '@/dev/emulator-config';
 import { createFakePushService } from '@/dev/fakePush';
 import { previewServices } from '@/dev/preview/preview-services';
-import { TestLoginPicker } from '@/dev/test-login-picker';
+import { SignInFooter } from '@/dev/sign-in-footer';
 import { createAuthPersistence } from '@/lib/device/auth-persistence';
 import { createHttpFileStore } from '@/lib/files/http-file-store';
 
@@ -27,5 +27,5 @@ registerApp({
   fileStore: createHttpFileStore(firebase.auth, getEmulatorFunctionsUrl(emulatorHost)),
   pushService: createFakePushService(),
   crashReporter: { setUserId: () => {}, reportError: console.info },
-  SignInFooter: TestLoginPicker,
+  SignInFooter,
 });
