@@ -1,3 +1,8 @@
+import { DAY_MS } from '@/domain/time';
+
+/** The server deletes an upload that has no Draft or Note after this time. */
+export const UPLOAD_TTL_MS = DAY_MS;
+
 /** A file on the phone. It is read in ranges, so that no upload holds all of it in memory. */
 export interface LocalFile {
   name: string;

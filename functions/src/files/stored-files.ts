@@ -3,12 +3,10 @@ import { randomUUID } from 'node:crypto';
 import type { CollectionReference } from 'firebase-admin/firestore';
 
 import { listChunkRanges } from '@/domain/files/chunks';
-import { DAY_MS } from '@/domain/time';
+import { UPLOAD_TTL_MS } from '@/domain/files/file-store';
 import { getTypedCollection } from '@/functions/src/database/collections';
 import type { RecordTransaction } from '@/functions/src/database/record-transaction';
 import { listChunkSummaries } from '@/functions/src/files/file-chunks';
-
-const UPLOAD_TTL_MS = DAY_MS;
 
 export interface FileProperties {
   mimeType: string;
