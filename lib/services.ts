@@ -71,7 +71,13 @@ export interface PdfExporter {
   exportPdf(html: string, fileName: string): Promise<void>;
 }
 
+export interface DeviceAppearance {
+  /** Sets the colour scheme of native dialogs and pickers. Null follows the system. */
+  setColorScheme(colorScheme: 'light' | 'dark' | null): void;
+}
+
 export interface DeviceServices {
+  appearance: DeviceAppearance;
   connectivity: Connectivity;
   documentPicker: DocumentPicker;
   fileViewer: FileViewer;

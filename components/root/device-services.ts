@@ -1,3 +1,5 @@
+import { Appearance } from 'react-native';
+
 import { NativeDateTimePicker } from '@/components/date-time/native-date-time-picker';
 import { calendar } from '@/lib/device/calendar';
 import { confirmationDialog } from '@/lib/device/confirmation-dialog';
@@ -9,6 +11,7 @@ import type { DeviceServices } from '@/lib/services';
 
 export function createDeviceServices(): DeviceServices {
   return {
+    appearance: Appearance,
     connectivity: createConnectivity(),
     documentPicker: createDocumentPicker(),
     fileViewer,

@@ -3,16 +3,22 @@ import { StatusBar } from 'expo-status-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import { useEffect, type ReactNode } from 'react';
 
+import { useServices } from '@/contexts/services-context';
 import { useTheme } from '@/contexts/theme-context';
 
-/** Applies the theme to the navigators, the status bar and the window behind them. */
+/** Applies the theme to the navigators, the status bar, native dialogs and the window. */
 export function NavigationTheme({ children }: { children: ReactNode }): ReactNode {
-  const { colors, colorScheme } = useTheme();
+  const { appearance } = useServices();
+  const { colors, colorScheme, themeMode } = useTheme();
   const isDark = colorScheme === 'dark';
 
   useEffect(() => {
     void setBackgroundColorAsync(colors.background);
   }, [colors]);
+
+  useEffect(() => {
+    appearance.setColorScheme(themeMode === 'system' ? null : themeMode);
+  }, [appearance, themeMode]);
 
   return (
     <ThemeProvider

@@ -22,6 +22,10 @@ const pdfExporter: PdfExporter = {
 
 /** Browser fakes for the services that need a phone. */
 export const previewServices: DeviceServices = {
+  appearance: {
+    setColorScheme: (colorScheme) =>
+      document.documentElement.style.setProperty('color-scheme', colorScheme ?? 'light dark'),
+  },
   connectivity,
   documentPicker: previewDocumentPicker,
   fileViewer: previewFileViewer,

@@ -41,6 +41,7 @@ function FakeDateTimePicker(props) {
 
 export function createFakeDeviceServices(isOnline) {
   return {
+    appearance: { setColorScheme: jest.fn() },
     connectivity: createFakeConnectivity(isOnline),
     documentPicker: { pickDocument: jest.fn(async () => null) },
     fileViewer: createFakeFileViewer(),
