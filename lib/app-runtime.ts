@@ -24,6 +24,8 @@ export async function createAppRuntime(services: Services): Promise<AppRuntime> 
   const sessionStore = new SessionStore(services, queryClient);
   if (account) {
     await sessionStore.restoreSession(account);
+  } else {
+    await sessionStore.resumeSignOut();
   }
 
   const i18n = createI18n(locale);

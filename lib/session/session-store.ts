@@ -1,5 +1,5 @@
 import type { QueryClient } from '@tanstack/react-query';
-import { onAuthStateChanged } from 'firebase/auth';
+import { onAuthStateChanged, signOut } from 'firebase/auth';
 
 import { getProfileQuery } from '@/lib/accounts/account-queries';
 import { LiveQueryStore } from '@/lib/cache/live-query-store';
@@ -7,18 +7,21 @@ import { ACTIVE_CHAPTERS_QUERY } from '@/lib/chapters/chapter-queries';
 import { MessageQueue } from '@/lib/chat/message-queue';
 import type { Account } from '@/lib/launch-state';
 import type { Services } from '@/lib/services';
-import { ACCOUNT_KEY } from '@/lib/storage/storage-keys';
-import { saveValue } from '@/lib/storage/versioned-storage';
+import { ACCOUNT_KEY, getUnsentKey, PENDING_SIGN_OUT_KEY } from '@/lib/storage/storage-keys';
+import { deleteKeys, listKeys, loadValue, saveValue } from '@/lib/storage/versioned-storage';
 import { SUPERVISIONS_QUERY } from '@/lib/supervisions/supervision-queries';
 
 export interface Session extends Account {
   liveQueries: LiveQueryStore;
   messageQueue: MessageQueue;
+  /** Removes the account from this phone, with its unsent work. It never waits for the network. */
+  signOut(): Promise<void>;
 }
 
 /** Holds the signed-in account: the one stored on the phone at first, then the one Auth reports. */
 export class SessionStore {
   private session: Session | null = null;
+  private isSignOutPending = false;
   private readonly listeners = new Set<() => void>();
 
   constructor(
@@ -42,13 +45,20 @@ export class SessionStore {
     this.session = session;
   }
 
+  /** Completes a sign-out that Auth had not stored when the app last ended. */
+  async resumeSignOut(): Promise<void> {
+    if (await loadValue<boolean>(PENDING_SIGN_OUT_KEY)) {
+      this.startAuthSignOut();
+    }
+  }
+
   /** Returns the unsubscribe function. */
   observeAuthState(): () => void {
     const { firebase, crashReporter } = this.services;
     crashReporter.setUserId(this.session?.uid ?? null);
 
     return onAuthStateChanged(firebase.auth, (user) => {
-      if (user?.uid !== this.session?.uid) {
+      if (!this.isSignOutPending && user?.uid !== this.session?.uid) {
         const account = user && { uid: user.uid, email: user.email ?? '' };
         this.replaceSession(account).catch((error) => crashReporter.reportError(error));
       }
@@ -60,7 +70,34 @@ export class SessionStore {
       ...account,
       liveQueries: new LiveQueryStore(account.uid, this.queryClient, this.services),
       messageQueue: new MessageQueue(account.uid, this.services.crashReporter),
+      signOut: () => this.signOutAccount(account.uid),
     };
+  }
+
+  private async signOutAccount(uid: string): Promise<void> {
+    this.startAuthSignOut();
+    await this.replaceSession(null);
+
+    // A screen can save its text as it closes, so this follows the end of the session.
+    await deleteKeys(await listKeys(getUnsentKey(uid)));
+    await this.services.pushService.unregister();
+  }
+
+  /**
+   * Auth queues a sign-out behind its session restore, which waits up to a minute for the network.
+   * Until then it still reports the account, after a restart too.
+   */
+  private startAuthSignOut(): void {
+    const { firebase, crashReporter } = this.services;
+
+    this.isSignOutPending = true;
+    const authSignOut = signOut(firebase.auth).finally(() => {
+      this.isSignOutPending = false;
+    });
+
+    Promise.all([authSignOut, saveValue(PENDING_SIGN_OUT_KEY, true)])
+      .then(() => saveValue(PENDING_SIGN_OUT_KEY, null))
+      .catch((error) => crashReporter.reportError(error));
   }
 
   /** Unsent work stays: after an expired session, the same account's next sign-in finds it. */

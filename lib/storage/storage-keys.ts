@@ -1,5 +1,6 @@
 export const ACCOUNT_KEY = 'account';
 export const LOCALE_KEY = 'locale';
+export const PENDING_SIGN_OUT_KEY = 'pendingSignOut';
 export const THEME_MODE_KEY = 'themeMode';
 
 /** Data that can be rebuilt from the server. Without `name`, returns the prefix of all such keys. */
