@@ -1,10 +1,12 @@
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { AuthPage } from '@/components/auth/auth-page';
+import { FormPrompt } from '@/components/auth/form-prompt';
 import { IntroHeading } from '@/components/auth/intro-heading';
 import { SignInForm } from '@/components/auth/sign-in-form';
-import { Screen } from '@/components/ui/screen';
-import { ScrollContent } from '@/components/ui/scroll-content';
+import { Button } from '@/components/ui/button';
 import { useServices } from '@/contexts/services-context';
 
 export default function SignInRoute(): ReactNode {
@@ -12,12 +14,17 @@ export default function SignInRoute(): ReactNode {
   const { SignInFooter } = useServices();
 
   return (
-    <Screen offlineMessage={t('auth.offlineBanner')}>
-      <ScrollContent gap="xl" isCentered>
-        <IntroHeading title={t('auth.signInTitle')} message={t('auth.signInMessage')} />
-        <SignInForm />
-        {SignInFooter && <SignInFooter />}
-      </ScrollContent>
-    </Screen>
+    <AuthPage>
+      <IntroHeading title={t('auth.signInTitle')} message={t('auth.signInMessage')} />
+      <SignInForm />
+      <FormPrompt text={t('auth.registerPrompt')}>
+        <Button
+          variant="text"
+          label={t('auth.registerTitle')}
+          onPress={() => router.navigate('/register')}
+        />
+      </FormPrompt>
+      {SignInFooter && <SignInFooter />}
+    </AuthPage>
   );
 }

@@ -1,36 +1,36 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { EmailField } from '@/components/auth/email-field';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
+import { Column } from '@/components/ui/flex';
 import { ErrorNotice } from '@/components/ui/notice';
 import { PasswordField } from '@/components/ui/password-field';
-import { TextField } from '@/components/ui/text-field';
 import { useSignIn } from '@/hooks/accounts/use-sign-in';
 import { signInSchema } from '@/lib/accounts/credential-schemas';
 
 export function SignInForm(): ReactNode {
   const { t } = useTranslation();
   const signIn = useSignIn();
-  const { control, handleSubmit, setFocus } = useForm({
+  const { control, handleSubmit, setFocus, getValues } = useForm({
     resolver: zodResolver(signInSchema),
     defaultValues: { email: '', password: '' },
   });
   const submitForm = handleSubmit(signIn.runAction);
 
+  function openPasswordReset(): void {
+    router.navigate({ pathname: '/forgot-password', params: { email: getValues('email') } });
+  }
+
   return (
     <Card variant="form" gap="lg">
-      <TextField
+      <EmailField
         control={control}
         name="email"
-        label={t('auth.email')}
-        placeholder={t('auth.emailPlaceholder')}
-        inputMode="email"
-        autoComplete="email"
-        autoCapitalize="none"
-        autoCorrect={false}
         returnKeyType="next"
         submitBehavior="submit"
         onSubmitEditing={() => setFocus('password')}
@@ -45,7 +45,10 @@ export function SignInForm(): ReactNode {
         onSubmitEditing={() => submitForm()}
       />
       <ErrorNotice message={signIn.errorMessage} />
-      <Button label={t('auth.signIn')} isBusy={signIn.isPending} onPress={submitForm} />
+      <Column gap="xs">
+        <Button label={t('auth.signIn')} isBusy={signIn.isPending} onPress={submitForm} />
+        <Button variant="text" label={t('auth.forgotPassword')} onPress={openPasswordReset} />
+      </Column>
     </Card>
   );
 }

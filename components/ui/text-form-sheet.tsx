@@ -15,7 +15,7 @@ import { signalSuccess } from '@/lib/feedback';
 
 interface TextFormSheetProps extends Pick<
   TextInputProps,
-  'placeholder' | 'multiline' | 'autoCapitalize' | 'inputMode'
+  'placeholder' | 'multiline' | 'autoCapitalize' | 'autoCorrect' | 'inputMode'
 > {
   title: string;
   label: string;

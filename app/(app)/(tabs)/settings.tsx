@@ -1,0 +1,42 @@
+import Constants from 'expo-constants';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { AccountGroup } from '@/components/settings/account-group';
+import { PreferencesGroup } from '@/components/settings/preferences-group';
+import { ProfileCard } from '@/components/settings/profile-card';
+import { ProfileGroup } from '@/components/settings/profile-group';
+import { PushPermissionNotice } from '@/components/settings/push-permission-notice';
+import { SupervisionGroup } from '@/components/settings/supervision-group';
+import { DetailHeader, TabHeader } from '@/components/ui/header';
+import { Screen } from '@/components/ui/screen';
+import { ScrollContent } from '@/components/ui/scroll-content';
+import { Text } from '@/components/ui/text';
+import { useCurrentUser } from '@/contexts/session-context';
+import { useSupervisions } from '@/hooks/supervisions/use-supervisions';
+
+export default function SettingsRoute(): ReactNode {
+  const { t } = useTranslation();
+  const user = useCurrentUser();
+  const supervisions = useSupervisions().data;
+
+  // An unlinked student has no tab bar to leave by.
+  const isUnlinked = user.role === 'student' && supervisions?.length === 0;
+  const Header = isUnlinked ? DetailHeader : TabHeader;
+
+  return (
+    <Screen header={<Header title={t('tabs.settings')} />}>
+      <ScrollContent gap="xl">
+        <ProfileCard user={user} />
+        <PushPermissionNotice />
+        <ProfileGroup user={user} />
+        <SupervisionGroup userRole={user.role} supervisions={supervisions ?? []} />
+        <PreferencesGroup user={user} />
+        <AccountGroup />
+        <Text variant="metadata" align="center">
+          {t('settings.appVersion', { version: Constants.expoConfig?.version })}
+        </Text>
+      </ScrollContent>
+    </Screen>
+  );
+}
