@@ -3,19 +3,31 @@ import { useTranslation } from 'react-i18next';
 
 import { Text } from '@/components/ui/text';
 import type { Chapter } from '@/domain/chapters/chapter';
+import { useDraftUpload } from '@/hooks/drafts/use-draft-upload';
 import { useNow } from '@/hooks/use-now';
 import { isOverdue } from '@/lib/chapters/deadline-countdown';
 import { formatChapterCaption } from '@/lib/chapters/format-chapter';
+import { convertToPercent } from '@/lib/files/format-file';
 
 export function ChapterCaption({ chapter }: { chapter: Chapter }): ReactNode {
   const { t } = useTranslation();
   const now = useNow();
+  const upload = useDraftUpload(chapter);
+
+  if (upload) {
+    return (
+      <Text variant="metadata" color={upload.error ? 'danger' : 'primary'}>
+        {upload.error
+          ? t('drafts.uploadFailed')
+          : t('files.uploadPercent', { percent: convertToPercent(upload.fraction) })}
+      </Text>
+    );
+  }
+
+  const color = isOverdue(chapter.revisionDeadline, now) ? 'danger' : 'foregroundMuted';
 
   return (
-    <Text
-      variant="metadata"
-      color={isOverdue(chapter.revisionDeadline, now) ? 'danger' : undefined}
-    >
+    <Text variant="metadata" color={color}>
       {formatChapterCaption(t, chapter, now)}
     </Text>
   );

@@ -7,6 +7,7 @@ import type { Role } from '@/domain/accounts/user';
 import type { Chapter } from '@/domain/chapters/chapter';
 import type { Supervision } from '@/domain/supervisions/supervision';
 import { useChapters } from '@/hooks/chapters/use-chapters';
+import { useIsDeleting } from '@/hooks/use-screen-record-deletion';
 
 interface ChapterRouteProps {
   /** The route is unavailable to the other role. */
@@ -20,9 +21,14 @@ function ChapterResolver({
 }: Pick<ChapterRouteProps, 'children'> & { supervision: Supervision }): ReactNode {
   const { chapterId } = useLocalSearchParams<{ chapterId: string }>();
   const { status, data: chapters } = useChapters(supervision);
-  const chapter = chapters?.find(({ id }) => id === chapterId);
+  const isDeleting = useIsDeleting(chapterId);
 
-  return chapter ? children(chapter, supervision) : <FallbackScreen status={status} />;
+  const chapter = chapters?.find(({ id }) => id === chapterId);
+  if (!chapter) {
+    return <FallbackScreen status={isDeleting ? 'loading' : status} />;
+  }
+
+  return children(chapter, supervision);
 }
 
 /** Resolves the route's `supervisionId` and `chapterId`, and shows a fallback until both are found. */

@@ -8,6 +8,7 @@ import { Column, Row } from '@/components/ui/flex';
 import { Text } from '@/components/ui/text';
 import { DURATIONS_MS, RADII, SIZES } from '@/constants/theme';
 import { useTheme } from '@/contexts/theme-context';
+import { convertToPercent } from '@/lib/files/format-file';
 
 interface UploadProgressProps {
   fileName: string;
@@ -43,7 +44,7 @@ function AnimatedIndicator({ fraction }: { fraction: number }): ReactNode {
 export function UploadProgress({ fileName, fraction, onCancel }: UploadProgressProps): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const percent = Math.floor(fraction * 100);
+  const percent = convertToPercent(fraction);
 
   return (
     <Column gap="sm">

@@ -49,3 +49,15 @@ export function formatStatusDetail(t: TFunction, chapter: Chapter, now: number):
     ? t('chapters.approvedOn', { decidedAt: lastDecision.decidedAt })
     : t('chapters.approvedVersionDeleted');
 }
+
+/** The label of the button that opens the review form. */
+export function formatReviewAction(t: TFunction, chapter: Chapter): string {
+  if (chapter.unreviewedDraft) {
+    return t('chapters.reviewVersion', chapter.unreviewedDraft);
+  }
+  if (chapter.newestDraft) {
+    return t('chapters.addNoteOrChangeDecision');
+  }
+
+  return chapter.status === 'not_started' ? t('chapters.setStatus') : t('chapters.changeDecision');
+}

@@ -19,3 +19,8 @@ export function formatByteSize(sizeBytes: number, locale: Locale): string {
 export function formatFileType(mimeType: string): string | null {
   return findFileTypeByMimeType(mimeType)?.extension.toUpperCase() ?? null;
 }
+
+/** Rounds down, so that only a `fraction` of 1 reads as 100. */
+export function convertToPercent(fraction: number): number {
+  return Math.floor(fraction * 100);
+}

@@ -63,6 +63,5 @@ export const chapters = {
   reviewVersion: 'Review version {{version}}',
   setStatus: 'Set status',
   changeDecision: 'Change decision',
-  changeDecisionOrDeadline: 'Change decision or deadline',
-  addNote: 'Add a note',
+  addNoteOrChangeDecision: 'Add note or change decision',
 };

@@ -63,6 +63,5 @@ export const chapters: IndonesianTranslations<typeof english> = {
   reviewVersion: 'Periksa versi {{version}}',
   setStatus: 'Tetapkan status',
   changeDecision: 'Ubah keputusan',
-  changeDecisionOrDeadline: 'Ubah keputusan atau tenggat',
-  addNote: 'Tambah catatan',
+  addNoteOrChangeDecision: 'Catatan dan keputusan',
 };

@@ -1,0 +1,35 @@
+import { skipToken, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useEffect } from 'react';
+
+import { useServices } from '@/contexts/services-context';
+import { useSession } from '@/contexts/session-context';
+import type { Chapter } from '@/domain/chapters/chapter';
+import { DraftUploadStore, type DraftUpload } from '@/lib/drafts/draft-upload-store';
+
+export function useDraftUploadStore(): DraftUploadStore {
+  const { uid } = useSession();
+  const queryClient = useQueryClient();
+  const services = useServices();
+
+  return new DraftUploadStore(uid, queryClient, services);
+}
+
+/** The running or failed upload of `chapter`, if it has one. */
+export function useDraftUpload(chapter: Chapter): DraftUpload | null {
+  const store = useDraftUploadStore();
+  const { data: upload = null } = useQuery<DraftUpload | null>({
+    queryKey: store.getQueryKey(chapter.id),
+    queryFn: skipToken,
+  });
+
+  // The chapter's listener delivers the Draft even if the response to createDraft is lost.
+  const isStored = upload !== null && upload.request.draftId === chapter.newestDraft?.id;
+
+  useEffect(() => {
+    if (isStored) {
+      store.clearUpload(upload);
+    }
+  }, [isStored, store, upload]);
+
+  return isStored ? null : upload;
+}
