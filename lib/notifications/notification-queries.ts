@@ -13,3 +13,6 @@ export const UNREAD_NOTIFICATIONS_QUERY: LiveQuery<'notifications'> = {
   filters: [['read', '==', false]],
   limit: 100,
 };
+
+/** Differs from NOTIFICATIONS_QUERY, because Firestore answers an equal query from its memory. */
+export const LATEST_NOTIFICATIONS_QUERY = { ...NOTIFICATIONS_QUERY, limit: 10 };

@@ -2,7 +2,7 @@ export const notifications = {
   title: 'Notifications',
   unread: 'Unread',
   markAllRead: 'Mark all read',
-  draftShared: 'Shared a draft',
+  allRead: 'Nothing unread',
   emptyTitle: 'No notifications yet',
   emptyMessage: 'Reminders and news about meetings, drafts and messages will appear here.',
 };

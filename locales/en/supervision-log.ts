@@ -41,8 +41,7 @@ export const supervisionLog = {
   exportPdf: 'Export PDF',
   validation: {
     requiredCount: 'Enter a whole number from 1 to {{limit}}.',
-    futureDate: 'Choose today or an earlier date.',
-    clockAhead: "That date hasn't come yet. Check the date and time on this phone.",
+    futureDate: "That date hasn't come yet. Check the date and time on this phone.",
   },
   pdf: {
     heading: 'Final Project Supervision Card',

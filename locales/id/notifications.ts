@@ -5,7 +5,7 @@ export const notifications: IndonesianTranslations<typeof english> = {
   title: 'Notifikasi',
   unread: 'Belum dibaca',
   markAllRead: 'Tandai semua dibaca',
-  draftShared: 'Membagikan draf',
+  allRead: 'Semua sudah dibaca',
   emptyTitle: 'Belum ada notifikasi',
   emptyMessage: 'Pengingat dan kabar tentang pertemuan, draf, dan pesan akan muncul di sini.',
 };

@@ -44,8 +44,7 @@ export const supervisionLog: IndonesianTranslations<typeof english> = {
   exportPdf: 'Ekspor PDF',
   validation: {
     requiredCount: 'Masukkan bilangan bulat dari 1 sampai {{limit}}.',
-    futureDate: 'Pilih hari ini atau tanggal sebelumnya.',
-    clockAhead: 'Tanggal itu belum tiba. Periksa tanggal dan jam di ponsel ini.',
+    futureDate: 'Tanggal itu belum tiba. Periksa tanggal dan jam di ponsel ini.',
   },
   pdf: {
     heading: 'Kartu Bimbingan Tugas Akhir',

@@ -1,0 +1,102 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ExportLogButton } from '@/components/supervision-log/export-log-button';
+import { LogProgressCard } from '@/components/supervision-log/log-progress-card';
+import { LogEntryRow, UnsignedMeetingRow } from '@/components/supervision-log/log-rows';
+import { ReadOnlyNotice } from '@/components/supervisions/read-only-notice';
+import { Button } from '@/components/ui/button';
+import { Column } from '@/components/ui/flex';
+import { Placeholder } from '@/components/ui/placeholder';
+import { QueryFallback } from '@/components/ui/query-fallback';
+import { ScrollContent } from '@/components/ui/scroll-content';
+import { SkeletonBlock, SkeletonRows } from '@/components/ui/skeleton';
+import { TILE_SIZES } from '@/constants/theme';
+import { useCurrentUser } from '@/contexts/session-context';
+import type { Supervision } from '@/domain/supervisions/supervision';
+import { useSupervisionLogEntries } from '@/hooks/supervision-log/use-log-entries';
+import { useLiveQuery } from '@/hooks/use-live-query';
+import { listUnsignedMeetings } from '@/lib/supervision-log/list-unsigned-meetings';
+import { getDoneMeetingsQuery } from '@/lib/supervision-log/log-queries';
+
+function LogSkeleton(): ReactNode {
+  return (
+    <>
+      <SkeletonBlock height={2 * TILE_SIZES.lg} />
+      <SkeletonRows />
+    </>
+  );
+}
+
+function EmptyLogPlaceholder({ supervision }: { supervision: Supervision }): ReactNode {
+  const { t } = useTranslation();
+  const { role } = useCurrentUser();
+  const variant = supervision.status === 'active' ? role : 'ended';
+
+  return (
+    <Placeholder
+      icon="ribbon-outline"
+      title={t('supervisionLog.emptyTitle')}
+      message={t(`supervisionLog.emptyMessages.${variant}`)}
+    >
+      {variant === 'student' && (
+        <Button
+          variant="outlined"
+          label={t('meetings.book')}
+          onPress={() => router.push(`/supervisions/${supervision.id}/meetings/new`)}
+        />
+      )}
+      {variant === 'lecturer' && (
+        <Button
+          variant="outlined"
+          label={t('supervisionLog.addConsultation')}
+          onPress={() => router.push(`/supervisions/${supervision.id}/log/new`)}
+        />
+      )}
+    </Placeholder>
+  );
+}
+
+export function LogContent({ supervision }: { supervision: Supervision }): ReactNode {
+  const { status, data: logEntries } = useSupervisionLogEntries(supervision.id);
+  const doneMeetings = useLiveQuery(getDoneMeetingsQuery(supervision.id));
+
+  if (!logEntries) {
+    return (
+      <ScrollContent>
+        <QueryFallback status={status} skeleton={<LogSkeleton />} />
+      </ScrollContent>
+    );
+  }
+
+  // The count and the export need only the entries, so they do not wait for the meetings.
+  const unsignedMeetings = listUnsignedMeetings(doneMeetings.data ?? [], logEntries);
+  const rows = [
+    ...unsignedMeetings.map((meeting) => (
+      <UnsignedMeetingRow key={meeting.id} meeting={meeting} supervision={supervision} />
+    )),
+    ...logEntries
+      .map((logEntry, index) => (
+        <LogEntryRow key={logEntry.id} logEntry={logEntry} rowNumber={index + 1} />
+      ))
+      .reverse(),
+  ];
+
+  const fallback = doneMeetings.data ? (
+    <EmptyLogPlaceholder supervision={supervision} />
+  ) : (
+    <QueryFallback status={doneMeetings.status} />
+  );
+
+  return (
+    <ScrollContent footer={<ExportLogButton supervision={supervision} logEntries={logEntries} />}>
+      <ReadOnlyNotice supervision={supervision} />
+      <LogProgressCard
+        signedCount={logEntries.length}
+        requiredCount={supervision.requiredLogEntryCount}
+      />
+      {rows.length > 0 ? <Column>{rows}</Column> : fallback}
+    </ScrollContent>
+  );
+}

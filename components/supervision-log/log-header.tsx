@@ -1,0 +1,41 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { DetailHeader } from '@/components/ui/header';
+import { IconAction } from '@/components/ui/icon-action';
+import { useSession } from '@/contexts/session-context';
+import {
+  getCounterpartId,
+  getMemberName,
+  type Supervision,
+} from '@/domain/supervisions/supervision';
+import { useCanEditLog } from '@/hooks/supervision-log/use-can-edit-log';
+
+export function LogHeader({ supervision }: { supervision: Supervision }): ReactNode {
+  const { t } = useTranslation();
+  const { uid } = useSession();
+  const canEditLog = useCanEditLog(supervision);
+
+  return (
+    <DetailHeader
+      title={t('supervisionLog.title')}
+      subtitle={getMemberName(supervision, getCounterpartId(supervision, uid))}
+    >
+      {canEditLog && (
+        <>
+          <IconAction
+            icon="options-outline"
+            label={t('supervisionLog.changeRequiredCount')}
+            onPress={() => router.push(`/supervisions/${supervision.id}/log/required-count`)}
+          />
+          <IconAction
+            icon="add"
+            label={t('supervisionLog.addConsultation')}
+            onPress={() => router.push(`/supervisions/${supervision.id}/log/new`)}
+          />
+        </>
+      )}
+    </DetailHeader>
+  );
+}
