@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { NoteAttachmentButton } from '@/components/notes/note-attachment-button';
 import { NOTE_STATUS_STYLES } from '@/components/notes/note-status-styles';
 import { Avatar } from '@/components/ui/avatar';
 import { Badge } from '@/components/ui/badge';
@@ -42,6 +43,7 @@ export function NoteContent({ supervision, note }: NoteContentProps): ReactNode 
         <Badge {...NOTE_STATUS_STYLES[status]} label={t(`notes.status.${status}`)} />
       </Row>
       <Text selectable>{note.body}</Text>
+      {note.attachment && <NoteAttachmentButton attachment={note.attachment} />}
     </>
   );
 }
