@@ -5,12 +5,14 @@ import { useTranslation } from 'react-i18next';
 import { TabBar, type TabDefinition } from '@/components/root/tab-bar';
 import { useCurrentUser } from '@/contexts/session-context';
 import { useUnreadMessageCount } from '@/hooks/chat/use-unread-message-count';
+import { useReviewCount } from '@/hooks/reviews/use-review-count';
 import { useSupervisions } from '@/hooks/supervisions/use-supervisions';
 
 export default function TabsLayout(): ReactNode {
   const { t } = useTranslation();
   const isStudent = useCurrentUser().role === 'student';
   const supervisions = useSupervisions().data;
+  const reviewCount = useReviewCount();
   const unreadMessageCount = useUnreadMessageCount();
 
   const tabs: TabDefinition[] = [
@@ -19,7 +21,12 @@ export default function TabsLayout(): ReactNode {
       : { routeName: 'index', label: t('tabs.students'), icon: 'people' },
     isStudent
       ? { routeName: 'chapters', label: t('tabs.chapters'), icon: 'book' }
-      : { routeName: 'reviews', label: t('tabs.reviews'), icon: 'file-tray-full' },
+      : {
+          routeName: 'reviews',
+          label: t('tabs.reviews'),
+          icon: 'file-tray-full',
+          badgeCount: reviewCount,
+        },
     { routeName: 'meetings', label: t('tabs.meetings'), icon: 'calendar' },
     {
       routeName: 'chat',
