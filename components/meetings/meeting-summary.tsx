@@ -28,10 +28,8 @@ export function MeetingSummary({
   hasChevron,
 }: MeetingSummaryProps): ReactNode {
   const { colors } = useTheme();
-  const { formatTimestamp, formatDayAndTime } = useDateFormat();
-  const { formatVenue } = useMeetingFormat();
-
-  const timeRange = `${formatDayAndTime(meeting.startAt)}–${formatTimestamp(meeting.endAt, 'time')}`;
+  const { formatTimestamp } = useDateFormat();
+  const { formatDayAndTimeRange, formatVenue } = useMeetingFormat();
 
   return (
     <Row>
@@ -48,7 +46,7 @@ export function MeetingSummary({
           {title ?? meeting.agenda}
         </Text>
         <Text variant="metadata" numberOfLines={2}>
-          {joinMetadata(timeRange, formatVenue(meeting))}
+          {joinMetadata(formatDayAndTimeRange(meeting), formatVenue(meeting))}
         </Text>
         {hasStatus && <MeetingStatusBadge meeting={meeting} />}
       </Column>

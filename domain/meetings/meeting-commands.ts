@@ -1,7 +1,11 @@
 import { z } from 'zod';
 
-import { meetingFieldsSchema, minutesSchema } from '@/domain/meetings/meeting-schemas';
-import { createRequiredTextSchema, recordIdSchema } from '@/domain/schemas';
+import {
+  declineReasonSchema,
+  meetingFieldsSchema,
+  minutesSchema,
+} from '@/domain/meetings/meeting-schemas';
+import { recordIdSchema } from '@/domain/schemas';
 
 const meetingVersionSchema = z.object({ meetingId: recordIdSchema, expectedVersion: z.int() });
 
@@ -14,7 +18,7 @@ export const meetingCommands = {
   cancelMeeting: { input: z.object({ meetingId: recordIdSchema }) },
   approveMeeting: { input: meetingVersionSchema },
   declineMeeting: {
-    input: meetingVersionSchema.extend({ declineReason: createRequiredTextSchema(1000) }),
+    input: meetingVersionSchema.extend({ declineReason: declineReasonSchema }),
   },
   saveMeetingMinutes: { input: z.object({ meetingId: recordIdSchema, minutes: minutesSchema }) },
 };

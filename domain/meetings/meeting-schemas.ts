@@ -9,7 +9,7 @@ import {
   timestampSchema,
 } from '@/domain/schemas';
 
-const MIN_DURATION_MIN = 15;
+export const MIN_DURATION_MIN = 15;
 export const MAX_DURATION_MIN = 180;
 
 const HTTPS_LINK = /^https:\/\/[^\s/?#.:@]\S*$/;
@@ -20,6 +20,8 @@ export const durationMinSchema = z
   .max(MAX_DURATION_MIN, encodeFieldError('meetings.validation.durationTooLong', MAX_DURATION_MIN));
 
 export const agendaSchema = createRequiredTextSchema(1000);
+
+export const declineReasonSchema = createRequiredTextSchema(1000);
 
 export const minutesSchema = createTextSchema(4000);
 

@@ -7,9 +7,7 @@ import { groupEntriesByDay, type EntriesByDay } from '@/lib/calendar/calendar-en
 import { filterBySupervision } from '@/lib/meetings/filter-by-supervision';
 import { mergeMeetings } from '@/lib/meetings/merge-meetings';
 
-const NO_MEETINGS: QueryState<Meeting[]> = { status: 'ready', data: [] };
-
-interface CalendarEntries {
+export interface CalendarEntries {
   /** Until this is `ready`, `entriesByDay` holds only the queries that have data. */
   status: QueryState<unknown>['status'];
   entriesByDay: EntriesByDay;
@@ -18,18 +16,16 @@ interface CalendarEntries {
 /** The open meetings, `extraMeetings` and deadlines of one supervision or, by default, of all. */
 export function useCalendarEntries(
   supervisionId?: string,
-  extraMeetings: QueryState<Meeting[]> = NO_MEETINGS,
+  extraMeetings?: Meeting[],
 ): CalendarEntries {
   const openMeetings = useOpenMeetings();
   const chapters = useActiveChapters();
   const now = useNow();
 
-  const meetings = mergeMeetings(openMeetings.data, extraMeetings.data);
-
   return {
-    status: combineQueryStates({ openMeetings, extraMeetings, chapters }).status,
+    status: combineQueryStates({ openMeetings, chapters }).status,
     entriesByDay: groupEntriesByDay(
-      filterBySupervision(meetings, supervisionId),
+      filterBySupervision(mergeMeetings(openMeetings.data, extraMeetings), supervisionId),
       filterBySupervision(chapters.data ?? [], supervisionId),
       now,
     ),

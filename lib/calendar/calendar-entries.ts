@@ -9,10 +9,11 @@ const MEETING_ENTRY_TYPES = ['approved', 'requested', 'done'] as const;
 
 export const ENTRY_TYPES = [...MEETING_ENTRY_TYPES, 'deadline'] as const;
 
+export type MeetingEntryType = (typeof MEETING_ENTRY_TYPES)[number];
 export type EntryType = (typeof ENTRY_TYPES)[number];
 
 export type CalendarEntry =
-  | { type: (typeof MEETING_ENTRY_TYPES)[number]; at: number; record: Meeting }
+  | { type: MeetingEntryType; at: number; record: Meeting }
   | { type: 'deadline'; at: number; record: Chapter };
 
 /** Maps a day key to that day's entries, earliest first. */

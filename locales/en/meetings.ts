@@ -23,6 +23,7 @@ export const meetings = {
     others: 'Other meetings',
     noUpcomingTitle: 'No upcoming meetings',
     noUpcomingMessage: {
+      readOnly: 'Earlier meetings are under Past.',
       student: 'Pick a free office hour, or ask for any other time.',
       lecturer: 'Requests appear here. Office hours let students pick a time that suits you.',
     },
@@ -33,10 +34,10 @@ export const meetings = {
   },
   actions: {
     approve: 'Approve',
-    approveNamed: 'Approve {{studentName}}, {{time}}',
+    approveNamed: 'Approve {{studentName}}, {{startAt, weekdayDateTime}}',
     approved: 'Meeting approved',
     decline: 'Decline',
-    declineNamed: 'Decline {{studentName}}, {{time}}',
+    declineNamed: 'Decline {{studentName}}, {{startAt, weekdayDateTime}}',
     edit: 'Edit',
     editToResend: 'Edit to send again',
     cancel: 'Cancel meeting',
@@ -57,8 +58,7 @@ export const meetings = {
     noMinutes: 'No minutes yet.',
     addMinutes: 'Add minutes',
     editMinutes: 'Edit minutes',
-    supervisionLog: 'Supervision card',
-    calendarEventTitle: 'Supervision with {{name}}',
+    calendarEventTitle: 'Supervision with {{counterpartName}}',
     calendarDeniedTitle: "Paraf can't use your calendar",
     calendarDeniedMessage:
       "Allow calendar access in your phone's settings, then try again. Paraf still reminds you of this meeting.",
@@ -85,7 +85,6 @@ export const meetings = {
     checkStart: 'Check the date and start time above.',
     overlapTitle: 'This overlaps another meeting',
     openOverlapping: 'Open that meeting',
-    currentMeeting: 'The meeting is now',
   },
   slots: {
     label: 'Free office hours',
@@ -99,6 +98,7 @@ export const meetings = {
     placeholder: 'Say why, and suggest another time',
   },
   minutes: {
+    title: 'Meeting minutes',
     placeholder: 'What was agreed, and the next steps',
     hint: 'The student sees this, and it appears as your advice on the supervision card.',
   },

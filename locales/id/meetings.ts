@@ -26,6 +26,7 @@ export const meetings: IndonesianTranslations<typeof english> = {
     others: 'Pertemuan lainnya',
     noUpcomingTitle: 'Belum ada pertemuan mendatang',
     noUpcomingMessage: {
+      readOnly: 'Pertemuan terdahulu ada di tab Sebelumnya.',
       student: 'Pilih jam bimbingan yang kosong, atau ajukan waktu lain.',
       lecturer:
         'Pengajuan akan muncul di sini. Dengan jam bimbingan, mahasiswa dapat memilih waktu yang cocok bagi Anda.',
@@ -37,10 +38,10 @@ export const meetings: IndonesianTranslations<typeof english> = {
   },
   actions: {
     approve: 'Setujui',
-    approveNamed: 'Setujui {{studentName}}, {{time}}',
+    approveNamed: 'Setujui {{studentName}}, {{startAt, weekdayDateTime}}',
     approved: 'Pertemuan disetujui',
     decline: 'Tolak',
-    declineNamed: 'Tolak {{studentName}}, {{time}}',
+    declineNamed: 'Tolak {{studentName}}, {{startAt, weekdayDateTime}}',
     edit: 'Ubah',
     editToResend: 'Ubah dan ajukan lagi',
     cancel: 'Batalkan pertemuan',
@@ -61,8 +62,7 @@ export const meetings: IndonesianTranslations<typeof english> = {
     noMinutes: 'Belum ada notulen.',
     addMinutes: 'Tambah notulen',
     editMinutes: 'Ubah notulen',
-    supervisionLog: 'Kartu bimbingan',
-    calendarEventTitle: 'Bimbingan dengan {{name}}',
+    calendarEventTitle: 'Bimbingan dengan {{counterpartName}}',
     calendarDeniedTitle: 'Paraf tidak dapat mengakses kalender',
     calendarDeniedMessage:
       'Izinkan akses kalender di setelan ponsel, lalu coba lagi. Paraf tetap mengingatkan Anda tentang pertemuan ini.',
@@ -89,7 +89,6 @@ export const meetings: IndonesianTranslations<typeof english> = {
     checkStart: 'Periksa tanggal dan jam mulai di atas.',
     overlapTitle: 'Bentrok dengan pertemuan lain',
     openOverlapping: 'Buka pertemuan itu',
-    currentMeeting: 'Pertemuan saat ini',
   },
   slots: {
     label: 'Jam bimbingan yang kosong',
@@ -103,6 +102,7 @@ export const meetings: IndonesianTranslations<typeof english> = {
     placeholder: 'Tulis alasannya dan usulkan waktu lain',
   },
   minutes: {
+    title: 'Notulen pertemuan',
     placeholder: 'Hal yang disepakati dan langkah berikutnya',
     hint: 'Mahasiswa dapat membacanya, dan isinya tampil sebagai saran Anda di kartu bimbingan.',
   },

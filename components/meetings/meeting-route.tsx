@@ -1,0 +1,43 @@
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import { SupervisionRoute } from '@/components/supervisions/supervision-route';
+import { FallbackScreen } from '@/components/ui/fallback-screen';
+import { SkeletonBlock, SkeletonRows } from '@/components/ui/skeleton';
+import { SIZES } from '@/constants/theme';
+import type { Role } from '@/domain/accounts/user';
+import type { Meeting } from '@/domain/meetings/meeting';
+import type { Supervision } from '@/domain/supervisions/supervision';
+import { useMeeting } from '@/hooks/meetings/use-meeting';
+
+interface MeetingRouteProps {
+  requiredRole?: Role;
+  children: (meeting: Meeting, supervision: Supervision) => ReactNode;
+}
+
+function MeetingSkeleton(): ReactNode {
+  return (
+    <>
+      <SkeletonBlock height={2 * SIZES.textArea} />
+      <SkeletonRows rowCount={1} />
+    </>
+  );
+}
+
+/** Resolves the route's `supervisionId` and `meetingId`, and shows a fallback until both are found. */
+export function MeetingRoute({ requiredRole, children }: MeetingRouteProps): ReactNode {
+  const { meetingId } = useLocalSearchParams<{ meetingId: string }>();
+  const { status, data: meeting } = useMeeting(meetingId);
+
+  return (
+    <SupervisionRoute requiredRole={requiredRole}>
+      {(supervision) =>
+        meeting?.supervisionId === supervision.id ? (
+          children(meeting, supervision)
+        ) : (
+          <FallbackScreen status={status} skeleton={<MeetingSkeleton />} />
+        )
+      }
+    </SupervisionRoute>
+  );
+}

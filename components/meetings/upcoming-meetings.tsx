@@ -1,0 +1,59 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { BookMeetingButton } from '@/components/meetings/book-meeting-button';
+import { MeetingList } from '@/components/meetings/meeting-list';
+import { SupervisionWeek } from '@/components/meetings/supervision-week';
+import { ReadOnlyNotice } from '@/components/supervisions/read-only-notice';
+import { Button } from '@/components/ui/button';
+import { Placeholder } from '@/components/ui/placeholder';
+import { useCurrentUser } from '@/contexts/session-context';
+import type { Supervision } from '@/domain/supervisions/supervision';
+import { useOpenMeetings } from '@/hooks/meetings/use-open-meetings';
+import { useNow } from '@/hooks/use-now';
+import { mapQueryState } from '@/lib/cache/live-query';
+import { buildUpcomingRows } from '@/lib/meetings/meeting-rows';
+
+interface UpcomingMeetingsProps {
+  supervision?: Supervision;
+  isReadOnly: boolean;
+}
+
+export function UpcomingMeetings({ supervision, isReadOnly }: UpcomingMeetingsProps): ReactNode {
+  const { t } = useTranslation();
+  const { role } = useCurrentUser();
+  const now = useNow();
+  const state = mapQueryState(useOpenMeetings(supervision?.id), (meetings) =>
+    buildUpcomingRows(meetings, now),
+  );
+
+  const isEmpty = state.data?.length === 0;
+
+  return (
+    <MeetingList
+      state={state}
+      hasNames={!supervision}
+      header={
+        <>
+          {supervision && <ReadOnlyNotice supervision={supervision} />}
+          <SupervisionWeek supervision={supervision} />
+          {!isEmpty && <BookMeetingButton supervision={supervision} />}
+        </>
+      }
+      placeholder={
+        <Placeholder
+          icon="calendar-outline"
+          title={t('meetings.list.noUpcomingTitle')}
+          message={t(`meetings.list.noUpcomingMessage.${isReadOnly ? 'readOnly' : role}`)}
+        >
+          {supervision ? (
+            <BookMeetingButton supervision={supervision} />
+          ) : (
+            <Button label={t('officeHours.open')} onPress={() => router.push('/office-hours')} />
+          )}
+        </Placeholder>
+      }
+    />
+  );
+}
