@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { TabBar, type TabDefinition } from '@/components/root/tab-bar';
 import { useCurrentUser } from '@/contexts/session-context';
 import { useUnreadMessageCount } from '@/hooks/chat/use-unread-message-count';
+import { useMeetingRequestCount } from '@/hooks/meetings/use-request-count';
 import { useReviewCount } from '@/hooks/reviews/use-review-count';
 import { useSupervisions } from '@/hooks/supervisions/use-supervisions';
 
@@ -13,6 +14,7 @@ export default function TabsLayout(): ReactNode {
   const isStudent = useCurrentUser().role === 'student';
   const supervisions = useSupervisions().data;
   const reviewCount = useReviewCount();
+  const meetingRequestCount = useMeetingRequestCount();
   const unreadMessageCount = useUnreadMessageCount();
 
   const tabs: TabDefinition[] = [
@@ -27,7 +29,12 @@ export default function TabsLayout(): ReactNode {
           icon: 'file-tray-full',
           badgeCount: reviewCount,
         },
-    { routeName: 'meetings', label: t('tabs.meetings'), icon: 'calendar' },
+    {
+      routeName: 'meetings',
+      label: t('tabs.meetings'),
+      icon: 'calendar',
+      badgeCount: meetingRequestCount,
+    },
     {
       routeName: 'chat',
       label: isStudent ? t('tabs.chat') : t('tabs.chats'),
