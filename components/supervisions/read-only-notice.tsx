@@ -4,8 +4,14 @@ import { useTranslation } from 'react-i18next';
 import { Notice } from '@/components/ui/notice';
 import type { Supervision } from '@/domain/supervisions/supervision';
 
+interface ReadOnlyNoticeProps {
+  supervision: Supervision;
+  /** The next action. */
+  children?: ReactNode;
+}
+
 /** Renders nothing for an active supervision. */
-export function ReadOnlyNotice({ supervision }: { supervision: Supervision }): ReactNode {
+export function ReadOnlyNotice({ supervision, children }: ReadOnlyNoticeProps): ReactNode {
   const { t } = useTranslation();
 
   return (
@@ -14,7 +20,9 @@ export function ReadOnlyNotice({ supervision }: { supervision: Supervision }): R
         variant="neutral"
         icon="lock-closed"
         message={t(`supervisions.readOnly.${supervision.status}`)}
-      />
+      >
+        {children}
+      </Notice>
     )
   );
 }

@@ -12,7 +12,10 @@ function createTermPattern(term: string): RegExp {
 }
 
 /** Keeps the supervisions whose student name, ID number and title contain every word of `text`. */
-export function searchSupervisions(supervisions: Supervision[], text: string): Supervision[] {
+export function searchSupervisions<Item extends Supervision>(
+  supervisions: Item[],
+  text: string,
+): Item[] {
   const patterns = tokenizeText(text).map(createTermPattern);
   if (patterns.length === 0) {
     return supervisions;

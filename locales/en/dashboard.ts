@@ -1,1 +1,16 @@
-export const dashboard = {};
+export const dashboard = {
+  greeting: 'Hello, {{name}}',
+  thesis: { student: 'Your thesis', lecturer: 'Thesis' },
+  noChapters: 'No chapters yet',
+  progress_one: '{{completedCount}} of {{count}} chapter completed',
+  progress_other: '{{completedCount}} of {{count}} chapters completed',
+  switch: 'Switch',
+  openRevisions: 'Open revisions',
+  notesToFix_one: '{{count}} note to fix',
+  notesToFix_other: '{{count}} notes to fix',
+  awaitingReview: 'Awaiting your review',
+  draftTitle: '{{title}} · v{{version}}',
+  openChat: 'Open chat',
+  quickAdd: 'Quick add',
+  uploadDraft: 'Upload draft',
+};

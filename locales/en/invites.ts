@@ -1,1 +1,26 @@
-export const invites = {};
+export const invites = {
+  title: 'Invites',
+  instructions:
+    'Give each student their own code. They enter it in Paraf with their thesis title. A code works once, within 7 days.',
+  newCode: 'New invite code',
+  studentName: "Student's name (optional)",
+  studentNameHint: 'Only you see it. It reminds you who the code is for.',
+  generate: 'Generate code',
+  pendingStudents: 'Pending students',
+  noPending: 'No code is waiting to be used.',
+  activeStudents: 'Active students',
+  joined: 'Since {{createdAt, dateYear}}',
+  expiry: 'Expires {{expiresAt, weekdayDateTime}}',
+  copy: 'Copy',
+  copied: 'Code copied',
+  share: 'Share',
+  shareMessage:
+    'Join my thesis supervision in the Paraf app with this invite code: {{code}}\n\nIt works once, until {{expiresAt, longDateTime}}.',
+  revoke: 'Revoke',
+  revokeTitle: 'Revoke {{code}}?',
+  revokeMessage: 'Nobody will be able to join with this code.',
+  alreadyUsed: 'A student has already joined with this code.',
+  code: 'Invite code',
+  codeIncomplete: 'Enter all {{limit}} characters of the code.',
+  codeNotInText: 'No code was found in what you pasted. Type it instead.',
+};

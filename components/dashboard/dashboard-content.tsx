@@ -1,0 +1,53 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ChapterCard } from '@/components/chapters/chapter-card';
+import { NoChaptersPlaceholder } from '@/components/chapters/no-chapters-placeholder';
+import { OpenRevisions } from '@/components/dashboard/open-revisions';
+import { HistoryShortcut } from '@/components/history/history-shortcut';
+import { NextMeetingSection } from '@/components/meetings/next-meeting-section';
+import { SupervisionWeek } from '@/components/meetings/supervision-week';
+import { LogShortcut } from '@/components/supervision-log/log-shortcut';
+import { Row } from '@/components/ui/flex';
+import { QueryFallback } from '@/components/ui/query-fallback';
+import { SectionHeading } from '@/components/ui/section-heading';
+import { SkeletonRows } from '@/components/ui/skeleton';
+import type { Chapter } from '@/domain/chapters/chapter';
+import type { Supervision } from '@/domain/supervisions/supervision';
+import type { QueryState } from '@/lib/cache/live-query';
+
+interface DashboardContentProps {
+  supervision: Supervision;
+  chaptersState: QueryState<Chapter[]>;
+}
+
+/** The sections that both members see below the thesis card, spaced by the parent's gap. */
+export function DashboardContent({ supervision, chaptersState }: DashboardContentProps): ReactNode {
+  const { t } = useTranslation();
+  const { status, data: chapters = [] } = chaptersState;
+  const hasChapters = chapters.length > 0;
+
+  return (
+    <>
+      {status !== 'ready' && (
+        <QueryFallback status={status} skeleton={<SkeletonRows rowCount={2} />} />
+      )}
+      {status === 'ready' && !hasChapters && <NoChaptersPlaceholder supervision={supervision} />}
+      {hasChapters && supervision.status === 'active' && (
+        <>
+          <SupervisionWeek supervision={supervision} />
+          <OpenRevisions chapters={chapters} />
+        </>
+      )}
+      <NextMeetingSection supervision={supervision} />
+      <Row align="stretch" wrap>
+        <LogShortcut supervision={supervision} />
+        <HistoryShortcut supervision={supervision} />
+      </Row>
+      {hasChapters && <SectionHeading title={t('tabs.chapters')} />}
+      {chapters.map((chapter) => (
+        <ChapterCard key={chapter.id} chapter={chapter} />
+      ))}
+    </>
+  );
+}

@@ -1,0 +1,24 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/ui/button';
+import { Placeholder } from '@/components/ui/placeholder';
+
+export function NoStudentsPlaceholder(): ReactNode {
+  const { t } = useTranslation();
+
+  return (
+    <Placeholder
+      icon="people-outline"
+      title={t('students.noActiveTitle')}
+      message={t('students.noActiveMessage')}
+    >
+      <Button
+        icon="person-add-outline"
+        label={t('students.invite')}
+        onPress={() => router.push('/invites')}
+      />
+    </Placeholder>
+  );
+}

@@ -1,0 +1,7 @@
+import type { LiveQuery } from '@/lib/cache/live-query';
+
+/** Includes expired codes: a filter on the current time would change the cache key. */
+export const UNUSED_INVITES_QUERY: LiveQuery<'inviteCodes'> = {
+  collection: 'inviteCodes',
+  filters: [['usedBy', '==', null]],
+};
