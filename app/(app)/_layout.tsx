@@ -3,6 +3,7 @@ import { use, type ReactNode } from 'react';
 
 import { CurrentUserContext } from '@/contexts/session-context';
 import { useMessageQueueFlush } from '@/hooks/chat/use-message-queue-flush';
+import { useNotificationListeners } from '@/hooks/notifications/use-notification-listeners';
 import { isSheetRoute } from '@/lib/navigation';
 
 export { CrashScreen as ErrorBoundary } from '@/components/root/crash-screen';
@@ -22,6 +23,7 @@ const SHEET_OPTIONS = {
 
 function SignedInStack(): ReactNode {
   useMessageQueueFlush();
+  useNotificationListeners();
 
   return (
     <Stack
