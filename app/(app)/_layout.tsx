@@ -2,6 +2,7 @@ import { Stack } from 'expo-router';
 import { use, type ReactNode } from 'react';
 
 import { CurrentUserContext } from '@/contexts/session-context';
+import { useAccountSync } from '@/hooks/accounts/use-account-sync';
 import { useMessageQueueFlush } from '@/hooks/chat/use-message-queue-flush';
 import { useNotificationListeners } from '@/hooks/notifications/use-notification-listeners';
 import { isSheetRoute } from '@/lib/navigation';
@@ -22,6 +23,7 @@ const SHEET_OPTIONS = {
 } as const;
 
 function SignedInStack(): ReactNode {
+  useAccountSync();
   useMessageQueueFlush();
   useNotificationListeners();
 
