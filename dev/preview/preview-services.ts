@@ -1,3 +1,5 @@
+import '@/dev/preview/preview.css';
+
 import { PreviewDateTimePicker } from '@/dev/preview/preview-date-time-picker';
 import { previewDocumentPicker, previewFileViewer } from '@/dev/preview/preview-files';
 import type { Connectivity, DeviceServices, PdfExporter } from '@/lib/services';
