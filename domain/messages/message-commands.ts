@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { encodeFieldError } from '@/domain/field-error';
 import { messageBodySchema } from '@/domain/messages/message';
 import { recordIdSchema } from '@/domain/schemas';
 
@@ -11,7 +12,13 @@ export const messageCommands = {
   },
   broadcastMessage: {
     input: z.object({
-      supervisionIds: z.array(recordIdSchema).min(1).max(MAX_BROADCAST_RECIPIENT_COUNT),
+      supervisionIds: z
+        .array(recordIdSchema)
+        .min(1, encodeFieldError('broadcast.noRecipients'))
+        .max(
+          MAX_BROADCAST_RECIPIENT_COUNT,
+          encodeFieldError('broadcast.tooManyRecipients', MAX_BROADCAST_RECIPIENT_COUNT),
+        ),
       body: messageBodySchema,
     }),
   },
