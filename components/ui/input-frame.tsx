@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 
 import { Row } from '@/components/ui/flex';
 import { RADII, SIZES } from '@/constants/theme';
@@ -8,11 +8,12 @@ import { useTheme } from '@/contexts/theme-context';
 interface InputFrameProps {
   isFocused?: boolean;
   isInvalid?: boolean;
+  style?: StyleProp<ViewStyle>;
   children: ReactNode;
 }
 
 /** The outline that text inputs and picker fields share. */
-export function InputFrame({ isFocused, isInvalid, children }: InputFrameProps): ReactNode {
+export function InputFrame({ isFocused, isInvalid, style, children }: InputFrameProps): ReactNode {
   const { colors } = useTheme();
   const validColor = isFocused ? colors.primary : colors.inputBorder;
   const borderColor = isInvalid ? colors.danger : validColor;
@@ -24,6 +25,7 @@ export function InputFrame({ isFocused, isInvalid, children }: InputFrameProps):
         styles.frame,
         { borderColor, outlineColor: borderColor, backgroundColor: colors.surface },
         isFocused && styles.focused,
+        style,
       ]}
     >
       {children}

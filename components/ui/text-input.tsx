@@ -2,7 +2,9 @@ import { useState, type ReactNode, type Ref } from 'react';
 import {
   StyleSheet,
   TextInput as NativeTextInput,
+  type StyleProp,
   type TextInputProps as NativeTextInputProps,
+  type ViewStyle,
 } from 'react-native';
 
 import { InputFrame } from '@/components/ui/input-frame';
@@ -16,6 +18,7 @@ export interface TextInputProps extends NativeTextInputProps {
   isInvalid?: boolean;
   leading?: ReactNode;
   trailing?: ReactNode;
+  frameStyle?: StyleProp<ViewStyle>;
 }
 
 export function TextInput({
@@ -23,6 +26,7 @@ export function TextInput({
   isInvalid,
   leading,
   trailing,
+  frameStyle,
   style,
   onFocus,
   onBlur,
@@ -32,7 +36,7 @@ export function TextInput({
   const [isFocused, setIsFocused] = useState(false);
 
   return (
-    <InputFrame isFocused={isFocused} isInvalid={isInvalid}>
+    <InputFrame isFocused={isFocused} isInvalid={isInvalid} style={frameStyle}>
       {leading}
       <NativeTextInput
         {...props}
