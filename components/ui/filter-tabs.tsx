@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { Fragment, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { Text } from '@/components/ui/text';
@@ -28,21 +28,23 @@ export function FilterTabs<Value extends string>({
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
       >
-        {options.map((option) => {
+        {options.map((option, index) => {
           const isSelected = option.value === value;
 
           return (
-            <Touchable
-              key={option.value}
-              role="tab"
-              aria-selected={isSelected}
-              onPress={() => onChange(option.value)}
-              style={[styles.tab, isSelected && { borderColor: colors.primary }]}
-            >
-              <Text variant="bodyStrong" color={isSelected ? 'primary' : 'foregroundMuted'}>
-                {option.label}
-              </Text>
-            </Touchable>
+            <Fragment key={option.value}>
+              {index > 0 && <View style={styles.gap} />}
+              <Touchable
+                role="tab"
+                aria-selected={isSelected}
+                onPress={() => onChange(option.value)}
+                style={[styles.tab, isSelected && { borderColor: colors.primary }]}
+              >
+                <Text variant="bodyStrong" color={isSelected ? 'primary' : 'foregroundMuted'}>
+                  {option.label}
+                </Text>
+              </Touchable>
+            </Fragment>
           );
         })}
       </ScrollView>
@@ -52,6 +54,8 @@ export function FilterTabs<Value extends string>({
 
 const styles = StyleSheet.create({
   tabList: { borderBottomWidth: SIZES.border },
-  content: { gap: SPACING.xl },
+  content: { flexGrow: 1 },
+  // The gaps shrink before a tab is pushed out of view.
+  gap: { flexGrow: 1, minWidth: SPACING.xs, maxWidth: SPACING.xl },
   tab: { alignItems: 'center', borderBottomWidth: SIZES.tabIndicator, borderColor: 'transparent' },
 });
