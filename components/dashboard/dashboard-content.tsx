@@ -1,20 +1,21 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
-import { ChapterCard } from '@/components/chapters/chapter-card';
 import { NoChaptersPlaceholder } from '@/components/chapters/no-chapters-placeholder';
+import { ChapterSection } from '@/components/dashboard/chapter-section';
 import { OpenRevisions } from '@/components/dashboard/open-revisions';
+import { UnreviewedDrafts } from '@/components/dashboard/unreviewed-drafts';
 import { HistoryShortcut } from '@/components/history/history-shortcut';
 import { NextMeetingSection } from '@/components/meetings/next-meeting-section';
 import { SupervisionWeek } from '@/components/meetings/supervision-week';
 import { LogShortcut } from '@/components/supervision-log/log-shortcut';
 import { Row } from '@/components/ui/flex';
 import { QueryFallback } from '@/components/ui/query-fallback';
-import { SectionHeading } from '@/components/ui/section-heading';
 import { SkeletonRows } from '@/components/ui/skeleton';
+import { useCurrentUser } from '@/contexts/session-context';
 import type { Chapter } from '@/domain/chapters/chapter';
 import type { Supervision } from '@/domain/supervisions/supervision';
 import type { QueryState } from '@/lib/cache/live-query';
+import { buildReviewQueue } from '@/lib/reviews/review-queue';
 
 interface DashboardContentProps {
   supervision: Supervision;
@@ -23,7 +24,7 @@ interface DashboardContentProps {
 
 /** The sections that both members see below the thesis card, spaced by the parent's gap. */
 export function DashboardContent({ supervision, chaptersState }: DashboardContentProps): ReactNode {
-  const { t } = useTranslation();
+  const isLecturer = useCurrentUser().role === 'lecturer';
   const { status, data: chapters = [] } = chaptersState;
   const hasChapters = chapters.length > 0;
 
@@ -36,6 +37,7 @@ export function DashboardContent({ supervision, chaptersState }: DashboardConten
       {hasChapters && supervision.status === 'active' && (
         <>
           <SupervisionWeek supervision={supervision} />
+          {isLecturer && <UnreviewedDrafts queue={buildReviewQueue(chapters, [supervision])} />}
           <OpenRevisions chapters={chapters} />
         </>
       )}
@@ -44,10 +46,7 @@ export function DashboardContent({ supervision, chaptersState }: DashboardConten
         <LogShortcut supervision={supervision} />
         <HistoryShortcut supervision={supervision} />
       </Row>
-      {hasChapters && <SectionHeading title={t('tabs.chapters')} />}
-      {chapters.map((chapter) => (
-        <ChapterCard key={chapter.id} chapter={chapter} />
-      ))}
+      {hasChapters && <ChapterSection supervision={supervision} chapters={chapters} />}
     </>
   );
 }

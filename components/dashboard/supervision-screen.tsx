@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 
 import { DashboardContent } from '@/components/dashboard/dashboard-content';
 import { ThesisCard } from '@/components/dashboard/thesis-card';
-import { UnreviewedDrafts } from '@/components/dashboard/unreviewed-drafts';
 import { ReactivateControl } from '@/components/supervisions/reactivate-control';
 import { ReadOnlyNotice } from '@/components/supervisions/read-only-notice';
 import { SupervisionMenu } from '@/components/supervisions/supervision-menu';
@@ -23,7 +22,6 @@ export function SupervisionScreen({ supervision }: { supervision: Supervision })
   const isLecturer = useCurrentUser().role === 'lecturer';
   const chaptersState = useChapters(supervision);
   const unreadCount = useUnreadCountsByThread().get(supervision.id);
-  const canReview = isLecturer && supervision.status === 'active';
 
   return (
     <Screen
@@ -47,7 +45,6 @@ export function SupervisionScreen({ supervision }: { supervision: Supervision })
           {isLecturer && <ReactivateControl supervision={supervision} />}
         </ReadOnlyNotice>
         <ThesisCard thesisTitle={supervision.thesisTitle} chapters={chaptersState.data} />
-        {canReview && chaptersState.data && <UnreviewedDrafts chapters={chaptersState.data} />}
         <DashboardContent supervision={supervision} chaptersState={chaptersState} />
       </ScrollContent>
     </Screen>

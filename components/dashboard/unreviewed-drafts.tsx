@@ -3,31 +3,30 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { FileTile } from '@/components/files/file-tile';
+import { WaitBadge } from '@/components/reviews/wait-badge';
 import { Card } from '@/components/ui/card';
 import { Column, Row } from '@/components/ui/flex';
 import { Icon } from '@/components/ui/icon';
 import { SectionHeading } from '@/components/ui/section-heading';
 import { Text } from '@/components/ui/text';
-import type { Chapter, DraftSummary } from '@/domain/chapters/chapter';
-import { useDateFormat } from '@/hooks/use-date-format';
+import { getReviewPath } from '@/lib/reviews/review-path';
+import type { ReviewQueueEntry } from '@/lib/reviews/review-queue';
 
-function DraftCard({ chapter, draft }: { chapter: Chapter; draft: DraftSummary }): ReactNode {
+function UnreviewedDraftCard({ chapter, draft }: ReviewQueueEntry): ReactNode {
   const { t } = useTranslation();
-  const { formatDayAndTime } = useDateFormat();
-  const { id, supervisionId, title } = chapter;
 
   return (
-    <Card
-      statusIndicator="info"
-      onPress={() => router.push(`/supervisions/${supervisionId}/chapters/${id}/review`)}
-    >
+    <Card statusIndicator="info" onPress={() => router.push(getReviewPath(chapter))}>
       <Row>
         <FileTile mimeType={draft.mimeType} />
-        <Column fill>
-          <Text variant="cardTitle">
-            {t('dashboard.draftTitle', { title, version: draft.version })}
-          </Text>
-          <Text variant="metadata">{formatDayAndTime(draft.uploadedAt)}</Text>
+        <Column fill gap="xs">
+          <Text variant="cardTitle">{chapter.title}</Text>
+          <Row gap="sm" wrap>
+            <WaitBadge uploadedAt={draft.uploadedAt} />
+            <Text variant="metadata">
+              {t('dashboard.reviewVersion', { version: draft.version })}
+            </Text>
+          </Row>
         </Column>
         <Icon name="chevron-forward" />
       </Row>
@@ -35,20 +34,16 @@ function DraftCard({ chapter, draft }: { chapter: Chapter; draft: DraftSummary }
   );
 }
 
-/** Renders nothing if no draft awaits review. */
-export function UnreviewedDrafts({ chapters }: { chapters: Chapter[] }): ReactNode {
+/** Renders nothing for an empty `queue`. */
+export function UnreviewedDrafts({ queue }: { queue: ReviewQueueEntry[] }): ReactNode {
   const { t } = useTranslation();
-  const hasDrafts = chapters.some((chapter) => chapter.unreviewedDraft);
 
   return (
     <>
-      {hasDrafts && <SectionHeading title={t('dashboard.awaitingReview')} />}
-      {chapters.map(
-        (chapter) =>
-          chapter.unreviewedDraft && (
-            <DraftCard key={chapter.id} chapter={chapter} draft={chapter.unreviewedDraft} />
-          ),
-      )}
+      {queue.length > 0 && <SectionHeading title={t('dashboard.awaitingReview')} />}
+      {queue.map((entry) => (
+        <UnreviewedDraftCard key={entry.id} {...entry} />
+      ))}
     </>
   );
 }

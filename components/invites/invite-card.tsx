@@ -18,8 +18,8 @@ export function InviteCard({ invite }: { invite: InviteCode }): ReactNode {
   const { code, label, expiresAt } = invite;
 
   return (
-    <Card gap="xs" style={styles.card}>
-      <Row style={styles.summary}>
+    <Card>
+      <Row>
         <IconTile icon="ticket-outline" />
         <Column fill>
           <Text variant="detailTitle" selectable style={styles.code}>
@@ -30,7 +30,7 @@ export function InviteCard({ invite }: { invite: InviteCode }): ReactNode {
         </Column>
       </Row>
       <Divider />
-      <Row gap="xs" justify="space-between" wrap>
+      <Row gap="xs" justify="space-between" wrap style={styles.actions}>
         <Button
           variant="text"
           icon="share-outline"
@@ -60,7 +60,7 @@ export function InviteCard({ invite }: { invite: InviteCode }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  card: { paddingBottom: SPACING.xs },
-  summary: { paddingBottom: SPACING.sm },
+  // The buttons' touch targets already include the spacing.
+  actions: { marginTop: -SPACING.sm, marginBottom: -SPACING.md },
   code: { letterSpacing: SPACING.xs },
 });

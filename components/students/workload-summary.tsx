@@ -44,8 +44,8 @@ export function WorkloadSummary({ atRiskCount, onShowAtRisk }: WorkloadSummaryPr
   const divider = <View style={{ width: SIZES.border, backgroundColor: colors.divider }} />;
 
   return (
-    <Card variant="hero" padding="xs" style={styles.card}>
-      <Row gap="xs" align="stretch">
+    <Card variant="hero" padding="xs">
+      <Row gap="xs" align="stretch" style={styles.counts}>
         <CountButton
           count={reviewCount}
           label={t('students.reviewCountLabel', { count: reviewCount })}
@@ -69,6 +69,6 @@ export function WorkloadSummary({ atRiskCount, onShowAtRisk }: WorkloadSummaryPr
 }
 
 const styles = StyleSheet.create({
-  card: { paddingVertical: SPACING.md },
+  counts: { paddingVertical: SPACING.sm },
   countButton: { flex: 1, justifyContent: 'flex-start' },
 });

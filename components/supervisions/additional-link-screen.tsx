@@ -1,4 +1,4 @@
-import { router } from 'expo-router';
+import { router, useNavigation } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -16,6 +16,7 @@ import { useUnsavedFormGuard } from '@/hooks/use-unsaved-form-guard';
 /** Links another supervision, and offers the title and chapter names of `initialSource`. */
 export function AdditionalLinkScreen({ initialSource }: { initialSource: Supervision }): ReactNode {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   // The new supervision arrives before this screen closes, and must not become the source.
   const [source] = useState(initialSource);
   const chapters = useChapters(source).data;
@@ -25,8 +26,11 @@ export function AdditionalLinkScreen({ initialSource }: { initialSource: Supervi
   const ordinal = source.status === 'active' ? 'second' : 'first';
 
   function openDashboard(): void {
-    closeScreen();
-    router.navigate('/');
+    // The student can leave this screen while the command is pending.
+    if (navigation.isFocused()) {
+      closeScreen();
+      router.dismissTo('/');
+    }
   }
 
   return (

@@ -1,9 +1,12 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ActivityIndicator } from 'react-native';
 
 import { HeaderMenu, type MenuItem } from '@/components/ui/menu';
+import { SIZES } from '@/constants/theme';
 import { useCurrentUser } from '@/contexts/session-context';
+import { useTheme } from '@/contexts/theme-context';
 import type { Role } from '@/domain/accounts/user';
 import type { Supervision } from '@/domain/supervisions/supervision';
 import { useSetSupervisionStatus } from '@/hooks/supervisions/use-set-supervision-status';
@@ -19,11 +22,22 @@ export function SupervisionMenu({
   leadingItems = [],
 }: SupervisionMenuProps): ReactNode {
   const { t } = useTranslation();
+  const { colors } = useTheme();
   const { role } = useCurrentUser();
   const setStatus = useSetSupervisionStatus(supervision);
 
   if (supervision.status !== 'active') {
     return null;
+  }
+
+  if (setStatus.isPending) {
+    return (
+      <ActivityIndicator
+        aria-label={t('common.loading')}
+        color={colors.foreground}
+        style={{ width: SIZES.touchTarget }}
+      />
+    );
   }
 
   const itemsByRole: Record<Role, MenuItem> = {

@@ -20,6 +20,7 @@ export function useSetSupervisionStatus(supervision: Supervision): Action<Superv
   const requestConfirmation = useConfirmation();
   const setSupervisionStatus = useCommand('setSupervisionStatus');
   const name = getMemberName(supervision, getCounterpartId(supervision, currentUser.id));
+  const hasDeletedMember = supervision.deletedMemberIds.length > 0;
 
   return useAction(
     async (status: SupervisionStatus) => {
@@ -41,7 +42,10 @@ export function useSetSupervisionStatus(supervision: Supervision): Action<Superv
       reasonMessages: {
         already_exists: t('supervisions.reactivation.alreadyLinked', { name }),
         limit_exceeded: t('supervisions.reactivation.limitReached', { name }),
-        invalid_state: t('supervisions.reactivation.accountDeleted', { name }),
+        // A supervision that is already active gives the same reason.
+        invalid_state: hasDeletedMember
+          ? t('supervisions.reactivation.accountDeleted', { name })
+          : undefined,
       },
     },
   );

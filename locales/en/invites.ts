@@ -15,7 +15,7 @@ export const invites = {
   copied: 'Code copied',
   share: 'Share',
   shareMessage:
-    'Join my thesis supervision in the Paraf app with this invite code: {{code}}\n\nIt works once, until {{expiresAt, longDateTime}}.',
+    'Join my thesis supervision in the Paraf app before {{expiresAt, longDateTime}}.\n\nYour invite code: {{code}}',
   revoke: 'Revoke',
   revokeTitle: 'Revoke {{code}}?',
   revokeMessage: 'Nobody will be able to join with this code.',

@@ -18,7 +18,7 @@ export const invites: IndonesianTranslations<typeof english> = {
   copied: 'Kode disalin',
   share: 'Bagikan',
   shareMessage:
-    'Silakan bergabung ke bimbingan saya di aplikasi Paraf dengan kode undangan ini: {{code}}\n\nKode berlaku sekali, hingga {{expiresAt, longDateTime}}.',
+    'Silakan bergabung ke bimbingan saya di aplikasi Paraf sebelum {{expiresAt, longDateTime}}.\n\nKode undangan Anda: {{code}}',
   revoke: 'Cabut',
   revokeTitle: 'Cabut {{code}}?',
   revokeMessage: 'Kode ini tidak akan dapat dipakai untuk bergabung.',

@@ -6,7 +6,7 @@ export const students: IndonesianTranslations<typeof english> = {
   clearSearch: 'Hapus pencarian',
   filter: { active: 'Aktif', atRisk: 'Perlu perhatian', ended: 'Selesai' },
   reviewCountLabel_other: 'draf menunggu',
-  requestCountLabel_other: 'ajuan jadwal',
+  requestCountLabel_other: 'pengajuan jadwal',
   atRiskCountLabel_other: 'perlu perhatian',
   toReview: '{{unreviewedDraftCount}} perlu ditinjau',
   overdue_other: '{{count}} revisi terlambat',
@@ -18,7 +18,7 @@ export const students: IndonesianTranslations<typeof english> = {
   noActiveMessage: 'Berikan kode undangan. Mahasiswa muncul di sini begitu bergabung.',
   noAtRiskTitle: 'Semua berjalan lancar',
   noAtRiskMessage:
-    'Mahasiswa muncul di sini jika melewati tenggat, atau {{dayCount}} hari tanpa unggahan, pesan, atau ajuan jadwal.',
+    'Mahasiswa muncul di sini jika melewati tenggat, atau {{dayCount}} hari tanpa unggahan, pesan, atau pengajuan jadwal.',
   noEndedTitle: 'Belum ada yang selesai',
   noEndedMessage: 'Bimbingan yang selesai atau diarsipkan tetap dapat dibaca di sini.',
   noMatchTitle: 'Tidak ditemukan di daftar ini',

@@ -1,7 +1,11 @@
 import { screen } from '@testing-library/react-native';
 
 import { createChapterFixture } from '@/dev/backend/chapter-fixture';
-import { createLecturer, createStudent } from '@/dev/backend/supervision-fixture';
+import {
+  createLecturer,
+  createStudent,
+  createSupervisionFixture,
+} from '@/dev/backend/supervision-fixture';
 import { runCommandAs } from '@/dev/backend/test-user';
 import { listRecords } from '@/tests/support/records';
 import { renderApp } from '@/tests/support/render-app';
@@ -42,6 +46,14 @@ describe('the first supervisor', () => {
     expect(screen.getByDisplayValue('Queue prediction')).toBeOnTheScreen();
   });
 
+  it('opens Settings from the link form', async () => {
+    await renderApp({ user: await createStudent() });
+
+    await pressButton('Settings');
+
+    expect(await screen.findByRole('button', { name: 'Sign out' })).toBeOnTheScreen();
+  });
+
   it('explains a pasted message that holds no code', async () => {
     await renderApp({ user: await createStudent() });
 
@@ -54,7 +66,8 @@ describe('the first supervisor', () => {
 describe('a second supervisor', () => {
   async function enterSecondCode(student, lecturer) {
     const code = await createInviteCode(lecturer);
-    await renderApp({ user: student, url: '/supervisions/new' });
+    await renderApp({ user: student, url: '/settings' });
+    await pressButton('Add second supervisor');
     await fillField('Invite code', code);
     await screen.findByRole('checkbox', { name: 'Use the same chapter names' });
   }
@@ -78,6 +91,16 @@ describe('a second supervisor', () => {
     await pressButton('Join supervision');
 
     expect(await screen.findByText('Add your first chapter')).toBeOnTheScreen();
+  });
+
+  it('explains the limit when another supervision has started meanwhile', async () => {
+    const { student } = await createChapterFixture();
+    await enterSecondCode(student, await createLecturer());
+    await createSupervisionFixture({ student });
+
+    await pressButton('Join supervision');
+
+    expect(await screen.findByText(/You can have two active supervisions/)).toBeOnTheScreen();
   });
 
   it('explains a code from the first supervisor', async () => {
