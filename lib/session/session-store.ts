@@ -80,7 +80,6 @@ export class SessionStore {
 
     // A screen can save its text as it closes, so this follows the end of the session.
     await deleteKeys(await listKeys(getUnsentKey(uid)));
-    await this.services.pushService.unregister();
   }
 
   /**
@@ -112,6 +111,7 @@ export class SessionStore {
       saveValue(ACCOUNT_KEY, account),
       previousSession?.liveQueries.closeAndClear(),
       previousSession && this.services.fileViewer.clearDownloads(),
+      previousSession && this.services.pushService.unregister(),
     ]);
   }
 }
