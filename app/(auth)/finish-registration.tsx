@@ -6,6 +6,7 @@ import { AuthPage } from '@/components/auth/auth-page';
 import { FinishRegistrationForm } from '@/components/auth/finish-registration-form';
 import { IntroHeading } from '@/components/auth/intro-heading';
 import { SignOutPrompt } from '@/components/auth/sign-out-prompt';
+import { Placeholder } from '@/components/ui/placeholder';
 import { QueryFallback } from '@/components/ui/query-fallback';
 import { SessionContext } from '@/contexts/session-context';
 import { useIsDeletingAccount } from '@/hooks/accounts/use-delete-account';
@@ -15,7 +16,18 @@ function ProfileContent(): ReactNode {
   const { t } = useTranslation();
   const { status, data: profile } = useProfile();
 
-  if (status === 'offline' || status === 'error') {
+  if (status === 'offline') {
+    return (
+      <Placeholder
+        icon="cloud-offline-outline"
+        variant="neutral"
+        title={t('auth.profileOfflineTitle')}
+        message={t('auth.profileOfflineMessage')}
+      />
+    );
+  }
+
+  if (status === 'error') {
     return <QueryFallback status={status} />;
   }
 

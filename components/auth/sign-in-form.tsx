@@ -3,6 +3,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { EmailField } from '@/components/auth/email-field';
 import { Button } from '@/components/ui/button';
@@ -10,6 +11,7 @@ import { Card } from '@/components/ui/card';
 import { Column } from '@/components/ui/flex';
 import { ErrorNotice } from '@/components/ui/notice';
 import { PasswordField } from '@/components/ui/password-field';
+import { SPACING } from '@/constants/theme';
 import { useSignIn } from '@/hooks/accounts/use-sign-in';
 import { signInSchema } from '@/lib/accounts/credential-schemas';
 
@@ -45,10 +47,15 @@ export function SignInForm(): ReactNode {
         onSubmitEditing={() => submitForm()}
       />
       <ErrorNotice message={signIn.errorMessage} />
-      <Column gap="xs">
+      <Column gap="xs" style={styles.buttons}>
         <Button label={t('auth.signIn')} isBusy={signIn.isPending} onPress={submitForm} />
         <Button variant="text" label={t('auth.forgotPassword')} onPress={openPasswordReset} />
       </Column>
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  // The text button's touch target already pads the card.
+  buttons: { marginBottom: -SPACING.sm },
+});

@@ -3,7 +3,9 @@ import { useTranslation } from 'react-i18next';
 
 import { Avatar } from '@/components/ui/avatar';
 import { Card } from '@/components/ui/card';
+import { Divider } from '@/components/ui/divider';
 import { Column, Row } from '@/components/ui/flex';
+import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import type { User } from '@/domain/accounts/user';
 
@@ -19,8 +21,12 @@ export function ProfileCard({ user }: { user: User }): ReactNode {
             {t(`auth.roles.${user.role}`)}
           </Text>
           <Text variant="section">{user.fullName}</Text>
-          <Text variant="metadata">{user.email}</Text>
         </Column>
+      </Row>
+      <Divider />
+      <Row gap="sm">
+        <Icon name="mail-outline" size="sm" />
+        <Text variant="metadata">{user.email}</Text>
       </Row>
     </Card>
   );

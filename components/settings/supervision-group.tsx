@@ -21,13 +21,13 @@ export function SupervisionGroup({ userRole, supervisions }: SupervisionGroupPro
         items={[
           {
             icon: 'person-add-outline',
-            title: t('settings.invites'),
+            title: t('invites.title'),
             subtitle: t('settings.invitesHint'),
             onPress: () => router.push('/invites'),
           },
           {
             icon: 'time-outline',
-            title: t('settings.officeHours'),
+            title: t('officeHours.title'),
             subtitle: t('settings.officeHoursHint'),
             onPress: () => router.push('/office-hours'),
           },

@@ -27,6 +27,9 @@ export const auth = {
   finishMessage: 'Your account is ready. Add these details to start.',
   continue: 'Continue',
   openingAccount: 'Opening your account…',
+  profileOfflineTitle: 'Waiting for a connection',
+  profileOfflineMessage:
+    "Your account isn't saved on this phone yet. It opens as soon as you're online.",
   accountNoLongerExists: 'This account has been deleted. Sign out to create a new one.',
 
   forgotPassword: 'Forgot password?',

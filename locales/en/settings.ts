@@ -7,9 +7,7 @@ export const settings = {
   },
   changeName: 'Change name',
   changeIdNumber: 'Change ID number',
-  invites: 'Invites',
   invitesHint: 'Codes for new students',
-  officeHours: 'Office hours',
   officeHoursHint: 'Weekly times that students can book',
   addSecondSupervisor: 'Add second supervisor',
   addSecondSupervisorHint: 'Join with their invite code',
@@ -34,7 +32,7 @@ export const settings = {
   },
   deletion: {
     title: 'Delete account',
-    removedTitle: 'Deleted for good',
+    removedTitle: 'Permanently deleted',
     removed: {
       student: "Your account, profile, notifications and anything unsent. This can't be undone.",
       lecturer:
@@ -43,7 +41,7 @@ export const settings = {
     retainedTitle: { student: 'Your supervisor keeps', lecturer: 'Your students keep' },
     retained:
       'A read-only archive with your name and ID number: drafts, notes, chat and the supervision card. Upcoming meetings are cancelled. The archive is deleted once they delete their account too.',
-    passwordHint: 'Confirms that {{email}} is yours.',
+    passwordHint: 'To confirm, enter the password for {{email}}.',
     wrongPassword: 'Wrong password.',
     submit: 'Delete my account',
     pending: 'Deleting your account…',

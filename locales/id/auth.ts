@@ -30,6 +30,9 @@ export const auth: IndonesianTranslations<typeof english> = {
   finishMessage: 'Akun Anda sudah dibuat. Lengkapi data ini untuk memulai.',
   continue: 'Lanjutkan',
   openingAccount: 'Membuka akun Anda…',
+  profileOfflineTitle: 'Menunggu koneksi',
+  profileOfflineMessage:
+    'Akun Anda belum tersimpan di ponsel ini dan akan terbuka begitu Anda terhubung.',
   accountNoLongerExists: 'Akun ini sudah dihapus. Keluar untuk membuat akun baru.',
 
   forgotPassword: 'Lupa kata sandi?',

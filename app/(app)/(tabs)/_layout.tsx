@@ -1,18 +1,19 @@
 import { Tabs } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { TabBar, type TabDefinition } from '@/components/root/tab-bar';
 import { useCurrentUser } from '@/contexts/session-context';
+import { useIsUnlinkedStudent } from '@/hooks/accounts/use-is-unlinked-student';
 import { useUnreadMessageCount } from '@/hooks/chat/use-unread-message-count';
 import { useMeetingRequestCount } from '@/hooks/meetings/use-request-count';
 import { useReviewCount } from '@/hooks/reviews/use-review-count';
-import { useSupervisions } from '@/hooks/supervisions/use-supervisions';
 
 export default function TabsLayout(): ReactNode {
   const { t } = useTranslation();
   const isStudent = useCurrentUser().role === 'student';
-  const supervisions = useSupervisions().data;
+  const isUnlinked = useIsUnlinkedStudent();
   const reviewCount = useReviewCount();
   const meetingRequestCount = useMeetingRequestCount();
   const unreadMessageCount = useUnreadMessageCount();
@@ -44,13 +45,17 @@ export default function TabsLayout(): ReactNode {
     { routeName: 'settings', label: t('tabs.settings'), icon: 'settings' },
   ];
 
-  // An unlinked student has the link form and Settings, with no tab bar.
-  const isUnlinked = isStudent && supervisions?.length === 0;
-
+  // An unlinked student has no tab bar, only the space that it leaves for the home bar.
   return (
     <Tabs
       screenOptions={{ headerShown: false }}
-      tabBar={(props) => !isUnlinked && <TabBar {...props} tabs={tabs} />}
+      tabBar={(props) =>
+        isUnlinked ? (
+          <View style={{ height: props.insets.bottom }} />
+        ) : (
+          <TabBar {...props} tabs={tabs} />
+        )
+      }
     >
       <Tabs.Screen name="index" />
     </Tabs>

@@ -13,6 +13,7 @@ import { Screen } from '@/components/ui/screen';
 import { ScrollContent } from '@/components/ui/scroll-content';
 import { Text } from '@/components/ui/text';
 import { useCurrentUser } from '@/contexts/session-context';
+import { useIsUnlinkedStudent } from '@/hooks/accounts/use-is-unlinked-student';
 import { useSupervisions } from '@/hooks/supervisions/use-supervisions';
 
 export default function SettingsRoute(): ReactNode {
@@ -21,8 +22,7 @@ export default function SettingsRoute(): ReactNode {
   const supervisions = useSupervisions().data;
 
   // An unlinked student has no tab bar to leave by.
-  const isUnlinked = user.role === 'student' && supervisions?.length === 0;
-  const Header = isUnlinked ? DetailHeader : TabHeader;
+  const Header = useIsUnlinkedStudent() ? DetailHeader : TabHeader;
 
   return (
     <Screen header={<Header title={t('tabs.settings')} />}>
