@@ -44,10 +44,13 @@ export async function killApp() {
   onlineManager.setOnline(true);
 }
 
-afterEach(async () => {
+/** Ends the app and erases its storage, so that the next launch is on another phone. */
+export async function resetDevice() {
   await killApp();
   await AsyncStorage.clear();
-});
+}
+
+afterEach(resetDevice);
 
 /** On a phone with no account yet, stores what an earlier sign-in leaves behind. */
 async function storeEarlierSignIn(user) {
