@@ -5,7 +5,7 @@ import { Text } from '@/components/ui/text';
 import type { Chapter } from '@/domain/chapters/chapter';
 import { useDraftUpload } from '@/hooks/drafts/use-draft-upload';
 import { useNow } from '@/hooks/use-now';
-import { isOverdue } from '@/lib/chapters/deadline-countdown';
+import { isChapterOverdue } from '@/lib/chapters/deadline-countdown';
 import { formatChapterCaption } from '@/lib/chapters/format-chapter';
 import { convertToPercent } from '@/lib/files/format-file';
 
@@ -14,17 +14,19 @@ export function ChapterCaption({ chapter }: { chapter: Chapter }): ReactNode {
   const now = useNow();
   const upload = useDraftUpload(chapter);
 
-  if (upload) {
-    return (
-      <Text variant="metadata" color={upload.error ? 'danger' : 'primary'}>
-        {upload.error
-          ? t('drafts.uploadFailed')
-          : t('files.uploadPercent', { percent: convertToPercent(upload.fraction) })}
+  if (upload && chapter.isActive) {
+    return upload.status === 'running' ? (
+      <Text variant="metadata" color="primary">
+        {t('files.uploadPercent', { percent: convertToPercent(upload.fraction) })}
+      </Text>
+    ) : (
+      <Text variant="metadata" color="danger">
+        {t('drafts.uploadFailed')}
       </Text>
     );
   }
 
-  const color = isOverdue(chapter.revisionDeadline, now) ? 'danger' : 'foregroundMuted';
+  const color = isChapterOverdue(chapter, now) ? 'danger' : 'foregroundMuted';
 
   return (
     <Text variant="metadata" color={color}>

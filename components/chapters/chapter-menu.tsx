@@ -29,7 +29,7 @@ export function ChapterMenu({ chapter, versions }: ChapterMenuProps): ReactNode 
     successMessage: t('chapters.deleted'),
     deleteRecord: async () => {
       await deleteChapter({ chapterId });
-      uploadStore.cancelUpload(chapterId);
+      uploadStore.cancelUpload(chapter);
     },
   });
 

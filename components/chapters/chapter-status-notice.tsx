@@ -5,14 +5,14 @@ import { CHAPTER_STATUS_STYLES, OVERDUE_STYLE } from '@/components/chapters/chap
 import { Notice } from '@/components/ui/notice';
 import type { Chapter } from '@/domain/chapters/chapter';
 import { useNow } from '@/hooks/use-now';
-import { isOverdue } from '@/lib/chapters/deadline-countdown';
+import { isChapterOverdue } from '@/lib/chapters/deadline-countdown';
 import { formatStatusDetail } from '@/lib/chapters/format-chapter';
 
 export function ChapterStatusNotice({ chapter }: { chapter: Chapter }): ReactNode {
   const { t } = useTranslation();
   const now = useNow();
-  const { status, revisionDeadline } = chapter;
-  const style = isOverdue(revisionDeadline, now) ? OVERDUE_STYLE : CHAPTER_STATUS_STYLES[status];
+  const { status } = chapter;
+  const style = isChapterOverdue(chapter, now) ? OVERDUE_STYLE : CHAPTER_STATUS_STYLES[status];
 
   return (
     <Notice

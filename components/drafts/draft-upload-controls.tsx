@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { UploadFailure } from '@/components/drafts/upload-failure';
 import { UploadProgress } from '@/components/files/upload-progress';
 import { Button } from '@/components/ui/button';
-import { Row } from '@/components/ui/flex';
-import { ErrorNotice, Notice } from '@/components/ui/notice';
+import { ErrorNotice } from '@/components/ui/notice';
 import type { Chapter } from '@/domain/chapters/chapter';
 import { useDraftUpload, useDraftUploadStore } from '@/hooks/drafts/use-draft-upload';
 import { useRetryUpload, useStartUpload } from '@/hooks/drafts/use-upload-actions';
@@ -18,7 +18,7 @@ export function DraftUploadControls({ chapter }: { chapter: Chapter }): ReactNod
   const retry = useRetryUpload(chapter);
 
   function cancelUpload(): void {
-    store.cancelUpload(chapter.id);
+    store.cancelUpload(chapter);
   }
 
   if (!upload) {
@@ -35,32 +35,31 @@ export function DraftUploadControls({ chapter }: { chapter: Chapter }): ReactNod
     );
   }
 
-  const { request, fraction, error } = upload;
-
-  if (error === null) {
-    // Once every byte is stored, createDraft has been sent and cannot be aborted.
-    const onCancel = fraction < 1 ? cancelUpload : undefined;
-    return <UploadProgress fileName={request.file.name} fraction={fraction} onCancel={onCancel} />;
-  }
-
-  return (
-    <>
-      <Notice
-        variant="danger"
-        icon="alert-circle"
-        title={t('drafts.uploadFailed')}
-        message={getErrorMessage(t, error, { limit_exceeded: t('drafts.storageFull') })}
-      />
-      <Row gap="sm" align="stretch">
-        <Button
-          variant="outlined"
-          label={t('common.cancel')}
-          accessibleLabel={t('files.cancelUpload')}
-          fill
-          onPress={cancelUpload}
+  switch (upload.status) {
+    case 'running':
+      // Once every byte is stored, createDraft is sent and cannot be aborted.
+      return (
+        <UploadProgress
+          fileName={upload.file.name}
+          fraction={upload.fraction}
+          onCancel={upload.fraction < 1 ? cancelUpload : undefined}
         />
-        <Button label={t('common.retry')} fill onPress={() => retry.runAction(request)} />
-      </Row>
-    </>
-  );
+      );
+    case 'failed':
+      return (
+        <UploadFailure
+          message={getErrorMessage(t, upload.error, { limit_exceeded: t('drafts.storageFull') })}
+          onCancel={cancelUpload}
+          onRetry={() => retry.runAction(upload)}
+        />
+      );
+    case 'interrupted':
+      return (
+        <UploadFailure
+          message={start.errorMessage ?? t('drafts.interrupted', { fileName: upload.fileName })}
+          onCancel={cancelUpload}
+          onRetry={() => start.runAction(chapter)}
+        />
+      );
+  }
 }

@@ -2,8 +2,10 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '@/components/ui/button';
-import { Notice } from '@/components/ui/notice';
+import { Card } from '@/components/ui/card';
+import { Column, Row } from '@/components/ui/flex';
+import { Icon } from '@/components/ui/icon';
+import { Text } from '@/components/ui/text';
 import type { DraftSummary } from '@/domain/chapters/chapter';
 
 interface OlderVersionNoticeProps {
@@ -18,12 +20,20 @@ export function OlderVersionNotice({
   const { t } = useTranslation();
 
   return (
-    <Notice variant="info" icon="information-circle" message={t('drafts.olderVersion')}>
-      <Button
-        variant="text"
-        label={t('drafts.goToVersion', { version: newestDraft.version })}
-        onPress={() => router.push(`/supervisions/${supervisionId}/drafts/${newestDraft.id}`)}
-      />
-    </Notice>
+    <Card
+      statusIndicator="info"
+      onPress={() => router.push(`/supervisions/${supervisionId}/drafts/${newestDraft.id}`)}
+    >
+      <Row>
+        <Icon name="information-circle" size="lg" color="info" />
+        <Column fill>
+          <Text variant="metadata">{t('drafts.olderVersion')}</Text>
+          <Text variant="cardTitle">
+            {t('drafts.goToVersion', { version: newestDraft.version })}
+          </Text>
+        </Column>
+        <Icon name="chevron-forward" />
+      </Row>
+    </Card>
   );
 }

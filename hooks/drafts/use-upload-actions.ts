@@ -8,7 +8,7 @@ import { usePickFile } from '@/hooks/files/use-pick-file';
 import { useAction, type Action } from '@/hooks/use-action';
 import { useConfirmation } from '@/hooks/use-confirmation';
 import { assertOnline } from '@/lib/connectivity';
-import type { DraftUploadRequest } from '@/lib/drafts/draft-upload-store';
+import type { DraftUploadRequest } from '@/lib/drafts/draft-upload';
 import { showToast, signalSuccess } from '@/lib/feedback';
 
 /** The result is shown in a toast, because the student may be on another screen by then. */
@@ -44,7 +44,7 @@ function useConfirmReopening(): () => Promise<boolean> {
     });
 }
 
-/** Picks a file and starts its upload. `onStarted` also runs if the chapter already has an upload. */
+/** Picks a file and starts its upload. `onStarted` also runs if one is running or has failed. */
 export function useStartUpload(onStarted?: (chapter: Chapter) => void): Action<Chapter> {
   const store = useDraftUploadStore();
   const confirmReopening = useConfirmReopening();
@@ -52,7 +52,7 @@ export function useStartUpload(onStarted?: (chapter: Chapter) => void): Action<C
   const runUpload = useRunUpload();
 
   async function startUpload(chapter: Chapter): Promise<void> {
-    if (store.getUpload(chapter.id)) {
+    if (store.getAttempt(chapter.id)) {
       onStarted?.(chapter);
       return;
     }
@@ -64,6 +64,8 @@ export function useStartUpload(onStarted?: (chapter: Chapter) => void): Action<C
 
     const file = await pickFile();
     if (file) {
+      // The new upload replaces an interrupted one.
+      store.cancelUpload(chapter);
       void runUpload({ chapter, file, draftId: randomUUID(), idempotencyKey: randomUUID() });
       onStarted?.(chapter);
     }

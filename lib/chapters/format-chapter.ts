@@ -2,7 +2,7 @@ import type { TFunction } from 'i18next';
 
 import type { Chapter } from '@/domain/chapters/chapter';
 import { countCompletedChapters } from '@/domain/chapters/chapter-progress';
-import { formatCountdown, isOverdue } from '@/lib/chapters/deadline-countdown';
+import { formatCountdown, isChapterOverdue } from '@/lib/chapters/deadline-countdown';
 import { joinMetadata } from '@/lib/format-text';
 
 export function formatChapterProgress(t: TFunction, chapters: Chapter[]): string {
@@ -17,7 +17,7 @@ export function formatChapterCaption(t: TFunction, chapter: Chapter, now: number
   const { revisionDeadline, unreviewedDraft, newestDraft } = chapter;
 
   if (revisionDeadline !== null) {
-    return isOverdue(revisionDeadline, now)
+    return isChapterOverdue(chapter, now)
       ? formatCountdown(t, revisionDeadline, now)
       : t('chapters.dueDate', { revisionDeadline });
   }
@@ -35,7 +35,7 @@ export function formatStatusDetail(t: TFunction, chapter: Chapter, now: number):
   if (revisionDeadline !== null) {
     return joinMetadata(
       t('chapters.dueDateTime', { revisionDeadline }),
-      formatCountdown(t, revisionDeadline, now),
+      chapter.isActive && formatCountdown(t, revisionDeadline, now),
     );
   }
   if (unreviewedDraft) {

@@ -1,29 +1,18 @@
 import type { QueryClient, QueryKey } from '@tanstack/react-query';
 
 import type { Chapter } from '@/domain/chapters/chapter';
-import type { LocalFile } from '@/domain/files/file-store';
 import { getDraftStorageKey } from '@/domain/files/storage-key';
 import { sendCommand } from '@/lib/commands/send-command';
 import { assertOnline, OfflineError } from '@/lib/connectivity';
+import type {
+  DraftUpload,
+  DraftUploadRequest,
+  InterruptedUpload,
+  UploadAttempt,
+} from '@/lib/drafts/draft-upload';
 import type { Services } from '@/lib/services';
-
-/** A retry repeats the request, so it resumes the same file and creates at most one Draft. */
-export interface DraftUploadRequest {
-  /** The chapter as it was when the file was picked. */
-  chapter: Chapter;
-  file: LocalFile;
-  draftId: string;
-  idempotencyKey: string;
-}
-
-export interface DraftUpload {
-  request: DraftUploadRequest;
-  fraction: number;
-  /** Null while the upload is running. */
-  error: unknown;
-  /** Identifies one attempt. */
-  controller: AbortController;
-}
+import { getCacheKey } from '@/lib/storage/storage-keys';
+import { loadValue, saveValue } from '@/lib/storage/versioned-storage';
 
 /** Holds one upload per chapter in React Query, so that it continues after its screen closes. */
 export class DraftUploadStore {
@@ -34,63 +23,76 @@ export class DraftUploadStore {
   ) {}
 
   getQueryKey(chapterId: string): QueryKey {
-    return [this.uid, 'draftUpload', chapterId];
+    return [this.uid, this.getLocalKey(chapterId)];
   }
 
-  getUpload(chapterId: string): DraftUpload | null {
-    return this.queryClient.getQueryData<DraftUpload | null>(this.getQueryKey(chapterId)) ?? null;
+  loadInterruptedUpload(chapterId: string): Promise<InterruptedUpload | null> {
+    return loadValue(this.getLocalKey(chapterId));
+  }
+
+  getAttempt(chapterId: string): UploadAttempt | null {
+    const upload = this.getUpload(chapterId);
+    return upload?.status === 'interrupted' ? null : upload;
   }
 
   /** Returns `ignored` if the chapter has a running upload, or if this one was cancelled. */
   async runUpload(request: DraftUploadRequest): Promise<'uploaded' | 'failed' | 'ignored'> {
-    const previousUpload = this.getUpload(request.chapter.id);
-    if (previousUpload?.error === null) {
+    const { chapter, file, draftId } = request;
+    const previousAttempt = this.getAttempt(chapter.id);
+    if (previousAttempt?.status === 'running') {
       return 'ignored';
     }
 
-    const fraction = previousUpload?.fraction ?? 0;
-    const upload = { request, fraction, error: null, controller: new AbortController() };
-    this.queryClient.setQueryData(this.getQueryKey(request.chapter.id), upload);
+    const attempt: UploadAttempt = {
+      ...request,
+      status: 'running',
+      fraction: previousAttempt?.fraction ?? 0,
+      controller: new AbortController(),
+    };
+    this.setUpload(chapter.id, attempt);
+    this.saveInterruptedUpload(chapter.id, { status: 'interrupted', draftId, fileName: file.name });
 
     try {
-      await this.sendDraft(upload);
-      this.clearUpload(upload);
+      await this.sendDraft(attempt);
+      this.clearUpload(chapter.id, draftId);
       return 'uploaded';
     } catch (error) {
-      return this.recordFailure(upload, error);
+      return this.recordFailure(attempt, error);
     }
   }
 
-  cancelUpload(chapterId: string): void {
+  cancelUpload({ id: chapterId, supervisionId }: Chapter): void {
     const upload = this.getUpload(chapterId);
     if (!upload) {
       return;
     }
 
-    this.clearUpload(upload);
-    upload.controller.abort();
+    this.getAttempt(chapterId)?.controller.abort();
+    this.clearUpload(chapterId, upload.draftId);
 
     // A failure is harmless: the server deletes an upload that has no Draft after 24 hours.
-    const { chapter, draftId } = upload.request;
-    this.services.fileStore
-      .remove(getDraftStorageKey(chapter.supervisionId, draftId))
-      .catch(() => {});
+    const storageKey = getDraftStorageKey(supervisionId, upload.draftId);
+    this.services.fileStore.remove(storageKey).catch(() => {});
   }
 
-  clearUpload(upload: DraftUpload): void {
-    this.updateUpload(upload, null);
+  clearUpload(chapterId: string, draftId: string): void {
+    if (this.getUpload(chapterId)?.draftId === draftId) {
+      this.setUpload(chapterId, null);
+      this.saveInterruptedUpload(chapterId, null);
+    }
   }
 
-  private async sendDraft(upload: DraftUpload): Promise<void> {
+  private async sendDraft(attempt: UploadAttempt): Promise<void> {
     const { fileStore, firebase } = this.services;
-    const { chapter, file, draftId, idempotencyKey } = upload.request;
+    const { chapter, file, draftId, idempotencyKey, controller } = attempt;
     assertOnline();
 
     await fileStore.upload(
       file,
       getDraftStorageKey(chapter.supervisionId, draftId),
-      (fraction) => this.updateUpload(upload, { fraction: Math.max(fraction, upload.fraction) }),
-      upload.controller.signal,
+      // A retry counts the stored chunks again from 0.
+      (fraction) => this.updateAttempt(attempt, { fraction: Math.max(fraction, attempt.fraction) }),
+      controller.signal,
     );
 
     await sendCommand(firebase.functions, {
@@ -100,30 +102,44 @@ export class DraftUploadStore {
     });
   }
 
-  private recordFailure(upload: DraftUpload, error: unknown): 'failed' | 'ignored' {
-    if (!this.isCurrentAttempt(upload)) {
+  private recordFailure(attempt: UploadAttempt, error: unknown): 'failed' | 'ignored' {
+    const isUpdated = this.updateAttempt(attempt, { status: 'failed', error });
+    if (!isUpdated) {
       return 'ignored';
     }
 
     if (!(error instanceof OfflineError)) {
       this.services.crashReporter.reportError(error);
     }
-
-    this.updateUpload(upload, { error });
     return 'failed';
   }
 
-  private isCurrentAttempt({ request, controller }: DraftUpload): boolean {
-    return this.getUpload(request.chapter.id)?.controller === controller;
+  /** Returns false for an attempt that a cancellation or a sign-out has removed. */
+  private updateAttempt(attempt: UploadAttempt, changes: Partial<UploadAttempt>): boolean {
+    const currentAttempt = this.getAttempt(attempt.chapter.id);
+    if (currentAttempt?.controller !== attempt.controller) {
+      return false;
+    }
+
+    this.setUpload(attempt.chapter.id, { ...currentAttempt, ...changes });
+    return true;
   }
 
-  /** An attempt can settle after a cancellation or a sign-out, and must then change nothing. */
-  private updateUpload(upload: DraftUpload, changes: Partial<DraftUpload> | null): void {
-    if (this.isCurrentAttempt(upload)) {
-      this.queryClient.setQueryData<DraftUpload | null>(
-        this.getQueryKey(upload.request.chapter.id),
-        (current) => current && changes && { ...current, ...changes },
-      );
-    }
+  private getUpload(chapterId: string): DraftUpload | null {
+    return this.queryClient.getQueryData<DraftUpload | null>(this.getQueryKey(chapterId)) ?? null;
+  }
+
+  private setUpload(chapterId: string, upload: DraftUpload | null): void {
+    this.queryClient.setQueryData(this.getQueryKey(chapterId), upload);
+  }
+
+  private saveInterruptedUpload(chapterId: string, upload: InterruptedUpload | null): void {
+    saveValue(this.getLocalKey(chapterId), upload).catch((error) =>
+      this.services.crashReporter.reportError(error),
+    );
+  }
+
+  private getLocalKey(chapterId: string): string {
+    return getCacheKey(this.uid, `draftUpload/${chapterId}`);
   }
 }

@@ -3,17 +3,19 @@ export const drafts = {
   version: 'Version {{version}}',
   emptyTitle: 'Nothing uploaded',
   emptyMessage: {
-    student: 'Upload a PDF, Word, ODT or RTF file of up to 25 MB for your supervisor to review.',
+    student:
+      'Upload a PDF, Word, ODT or RTF file of up to 25\u00a0MB for your supervisor to review.',
     lecturer:
       'Drafts appear here when your student uploads them. You can set the status without one.',
     readOnly: 'This chapter has no drafts.',
   },
   uploadDraft: 'Upload draft',
-  chooseChapter: 'Choose the chapter, then a PDF, Word, ODT or RTF file of up to 25 MB.',
+  chooseChapter: 'Choose the chapter, then a PDF, Word, ODT or RTF file of up to 25\u00a0MB.',
   uploadVersion: 'Upload version {{version}}',
   uploadFailed: 'Upload failed',
   uploadSucceededToast: 'Your draft of {{title}} is uploaded.',
   uploadFailedToast: "Your draft of {{title}} didn't upload.",
+  interrupted: 'Paraf closed before “{{fileName}}” was uploaded. Retry to pick the file again.',
   storageFull: 'This supervision has used its 2 GB. Delete old drafts, then try again.',
   reopenTitle: 'Upload to a completed chapter?',
   reopenMessage:

@@ -7,17 +7,19 @@ export const drafts: IndonesianTranslations<typeof english> = {
   emptyTitle: 'Tidak ada unggahan',
   emptyMessage: {
     student:
-      'Unggah berkas PDF, Word, ODT, atau RTF hingga 25 MB untuk diperiksa dosen pembimbing.',
+      'Unggah berkas PDF, Word, ODT, atau RTF hingga 25\u00a0MB untuk ditinjau dosen pembimbing.',
     lecturer:
       'Draf muncul di sini setelah diunggah mahasiswa. Status tetap dapat Anda tetapkan tanpa draf.',
     readOnly: 'Bab ini tidak memiliki draf.',
   },
   uploadDraft: 'Unggah draf',
-  chooseChapter: 'Pilih bab, lalu berkas PDF, Word, ODT, atau RTF hingga 25 MB.',
+  chooseChapter: 'Pilih bab, lalu berkas PDF, Word, ODT, atau RTF hingga 25\u00a0MB.',
   uploadVersion: 'Unggah versi {{version}}',
   uploadFailed: 'Gagal mengunggah',
   uploadSucceededToast: 'Draf {{title}} berhasil diunggah.',
   uploadFailedToast: 'Draf {{title}} gagal diunggah.',
+  interrupted:
+    'Paraf tertutup sebelum “{{fileName}}” selesai diunggah. Coba lagi dan pilih ulang berkasnya.',
   storageFull: 'Kuota 2 GB bimbingan ini sudah habis. Hapus draf lama, lalu coba lagi.',
   reopenTitle: 'Unggah ke bab yang sudah selesai?',
   reopenMessage:
