@@ -8,11 +8,14 @@ import { Avatar } from '@/components/ui/avatar';
 import { Badge } from '@/components/ui/badge';
 import { Column, Row } from '@/components/ui/flex';
 import { Text } from '@/components/ui/text';
+import { TILE_SIZES } from '@/constants/theme';
 import type { Note } from '@/domain/reviews/note';
 import { getMemberName, type Supervision } from '@/domain/supervisions/supervision';
 import { useDateFormat } from '@/hooks/use-date-format';
 import { joinMetadata } from '@/lib/format-text';
 import { getNoteStatus } from '@/lib/notes/note-status';
+
+const MIN_AUTHOR_WIDTH = 6 * TILE_SIZES.sm;
 
 interface NoteContentProps {
   supervision: Supervision;
@@ -50,5 +53,5 @@ export function NoteContent({ supervision, note }: NoteContentProps): ReactNode 
 
 const styles = StyleSheet.create({
   // The badge wraps below the author when it needs more than the remaining width.
-  author: { flexGrow: 1, flexBasis: '60%' },
+  author: { flexGrow: 1, flexBasis: MIN_AUTHOR_WIDTH },
 });

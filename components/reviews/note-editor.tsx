@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { useController, useFormState, type Control } from 'react-hook-form';
+import { useController, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -10,10 +10,10 @@ import { FieldError } from '@/components/ui/field';
 import { Column, Row } from '@/components/ui/flex';
 import { TextField } from '@/components/ui/text-field';
 import type { AttachmentUpload } from '@/hooks/reviews/use-attachment-upload';
-import type { ReviewFormState } from '@/lib/reviews/review-form-state';
+import type { ReviewForm } from '@/hooks/reviews/use-review-form';
 
 interface NoteEditorProps {
-  control: Control<ReviewFormState>;
+  form: ReviewForm;
   noteIndex: number;
   label: string;
   upload: AttachmentUpload;
@@ -22,13 +22,14 @@ interface NoteEditorProps {
 }
 
 export function NoteEditor({
-  control,
+  form,
   noteIndex,
   label,
   upload,
   children,
 }: NoteEditorProps): ReactNode {
   const { t } = useTranslation();
+  const { control } = form;
   const { field } = useController({ control, name: `notes.${noteIndex}.isRevisionRequest` });
   const { errors } = useFormState({ control, name: `notes.${noteIndex}.pageText` });
   const pageError = errors.notes?.[noteIndex]?.pageText?.message;
@@ -45,11 +46,12 @@ export function NoteEditor({
       <Row gap="sm" wrap>
         <Chip
           role="checkbox"
+          icon={field.value ? 'checkbox' : 'square-outline'}
           label={t('reviews.mustFix')}
           isSelected={field.value}
           onPress={() => field.onChange(!field.value)}
         />
-        <PageInput control={control} noteIndex={noteIndex} />
+        <PageInput form={form} noteIndex={noteIndex} />
         {upload.attachment === null && (
           <Chip
             role="button"

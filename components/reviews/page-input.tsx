@@ -1,49 +1,52 @@
 import type { ReactNode } from 'react';
-import { useController, type Control } from 'react-hook-form';
+import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Pressable, StyleSheet, useWindowDimensions } from 'react-native';
 
 import { Text } from '@/components/ui/text';
 import { TextInput } from '@/components/ui/text-input';
-import { SIZES, SPACING } from '@/constants/theme';
-import type { ReviewFormState } from '@/lib/reviews/review-form-state';
+import { RADII, SIZES, SPACING } from '@/constants/theme';
+import type { ReviewForm } from '@/hooks/reviews/use-review-form';
 
 /** Fits the label and four digits at a font scale of 1. */
-const INPUT_WIDTH = 2 * SIZES.control;
+const FRAME_WIDTH = 2 * SIZES.control;
 
 interface PageInputProps {
-  control: Control<ReviewFormState>;
+  form: ReviewForm;
   noteIndex: number;
 }
 
-export function PageInput({ control, noteIndex }: PageInputProps): ReactNode {
+export function PageInput({ form, noteIndex }: PageInputProps): ReactNode {
   const { t } = useTranslation();
   const { fontScale } = useWindowDimensions();
+  const { control, setFocus } = form;
   const { field, fieldState } = useController({ control, name: `notes.${noteIndex}.pageText` });
-  const { ref, value, onChange } = field;
+  const { ref, name, value, onChange } = field;
 
   return (
-    <View style={{ width: INPUT_WIDTH * fontScale }}>
-      <TextInput
-        ref={ref}
-        label={t('reviews.pageNumber')}
-        leading={
-          <Text aria-hidden variant="bodyStrong" color="foregroundMuted" style={styles.label}>
+    <TextInput
+      ref={ref}
+      label={t('reviews.pageNumber')}
+      leading={
+        <Pressable aria-hidden tabIndex={-1} style={styles.label} onPress={() => setFocus(name)}>
+          <Text variant="bodyStrong" color="foregroundMuted">
             {t('reviews.page')}
           </Text>
-        }
-        inputMode="numeric"
-        returnKeyType="done"
-        value={value}
-        isInvalid={fieldState.invalid}
-        style={styles.input}
-        onChangeText={onChange}
-      />
-    </View>
+        </Pressable>
+      }
+      inputMode="numeric"
+      returnKeyType="done"
+      value={value}
+      isInvalid={fieldState.invalid}
+      frameStyle={[styles.frame, { width: FRAME_WIDTH * fontScale }]}
+      style={styles.input}
+      onChangeText={onChange}
+    />
   );
 }
 
 const styles = StyleSheet.create({
-  label: { paddingLeft: SPACING.md, flexShrink: 0 },
-  input: { paddingLeft: SPACING.sm, paddingRight: SPACING.xs },
+  frame: { minHeight: SIZES.touchTarget, borderRadius: RADII.round, alignItems: 'stretch' },
+  label: { justifyContent: 'center', paddingLeft: SPACING.md },
+  input: { padding: SPACING.xs },
 });

@@ -44,7 +44,7 @@ export function ReviewFormSheet({ supervision, chapter, onSent }: ReviewFormShee
           <DeliveredReviewNotice control={control} supervisionId={supervision.id} />
         )}
         <VersionChangeNotice control={control} chapter={chapter} />
-        <ReviewedDraftCard control={control} supervision={supervision} />
+        <ReviewedDraftCard control={control} supervision={supervision} chapter={chapter} />
         <ResolvedNotesField control={control} chapter={chapter} />
         <NewNoteList form={form} supervisionId={supervision.id} />
         <DecisionField control={control} chapter={chapter} />

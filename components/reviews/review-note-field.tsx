@@ -38,8 +38,19 @@ export function ReviewNoteField({
   const upload = useAttachmentUpload(control, supervisionId, noteId);
   const [isEditing, setIsEditing] = useState(false);
 
+  // An error opens the editor, which must stay open after the keystroke that corrects it.
+  if (errors.notes?.[noteIndex] && !isLast && !isEditing) {
+    setIsEditing(true);
+  }
+
   async function closeEditor(): Promise<void> {
-    if (isBlankNote(getValues(name), getValues())) {
+    const isBlank = isBlankNote(getValues(name), getValues());
+    if (isBlank && !isLast) {
+      onRemove();
+      return;
+    }
+
+    if (isBlank) {
       const message = encodeFieldError('validation.required');
       setError(`${name}.body`, { message }, { shouldFocus: true });
       return;
@@ -56,8 +67,7 @@ export function ReviewNoteField({
     }
   }
 
-  const isEditorOpen = isLast || isEditing || errors.notes?.[noteIndex] !== undefined;
-  if (!isEditorOpen) {
+  if (!isLast && !isEditing) {
     return (
       <AddedNoteCard
         control={control}
@@ -72,7 +82,7 @@ export function ReviewNoteField({
   const noteNumber = noteIndex + 1;
   return (
     <NoteEditor
-      control={control}
+      form={form}
       noteIndex={noteIndex}
       label={isLast ? t('reviews.newNote') : t('reviews.numberedNote', { noteNumber })}
       upload={upload}

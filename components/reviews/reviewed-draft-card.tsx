@@ -9,6 +9,7 @@ import { Column, Row } from '@/components/ui/flex';
 import { Notice } from '@/components/ui/notice';
 import { Skeleton, SkeletonRows } from '@/components/ui/skeleton';
 import { Text } from '@/components/ui/text';
+import type { Chapter } from '@/domain/chapters/chapter';
 import type { Supervision } from '@/domain/supervisions/supervision';
 import { useSupervisionDrafts } from '@/hooks/drafts/use-supervision-drafts';
 import { useOpenFile } from '@/hooks/files/use-open-file';
@@ -20,10 +21,15 @@ import type { ReviewFormState } from '@/lib/reviews/review-form-state';
 interface ReviewedDraftCardProps {
   control: Control<ReviewFormState>;
   supervision: Supervision;
+  chapter: Chapter;
 }
 
 /** The file of the version that the review is written for. Renders nothing if it was deleted. */
-export function ReviewedDraftCard({ control, supervision }: ReviewedDraftCardProps): ReactNode {
+export function ReviewedDraftCard({
+  control,
+  supervision,
+  chapter,
+}: ReviewedDraftCardProps): ReactNode {
   const { t } = useTranslation();
   const locale = useLocale();
   const opening = useOpenFile();
@@ -33,11 +39,13 @@ export function ReviewedDraftCard({ control, supervision }: ReviewedDraftCardPro
 
   if (reviewedDraft === null) {
     return (
-      <Notice
-        variant="neutral"
-        icon="document-outline"
-        message={t('reviews.noDraft', { studentName })}
-      />
+      chapter.newestDraft === null && (
+        <Notice
+          variant="neutral"
+          icon="document-outline"
+          message={t('reviews.noDraft', { studentName })}
+        />
+      )
     );
   }
 

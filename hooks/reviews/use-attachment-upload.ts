@@ -74,9 +74,9 @@ export function useAttachmentUpload(
       const attachment = { fileName, mimeType, sizeBytes, pickedAt: Date.now(), isUploaded: false };
       selection.current = { file, attachment, controller: new AbortController() };
 
-      field.onChange(attachment);
       setFraction(0);
       upload.runAction(selection.current);
+      field.onChange(attachment);
     },
     { errorDisplay: 'inline' },
   );

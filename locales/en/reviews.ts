@@ -53,7 +53,7 @@ export const reviews = {
   },
   decisionHints: {
     notes_only: 'The status stays as it is, and a waiting draft stays in your queue.',
-    needs_revision: 'Every must-fix note that is not ticked goes to the student to fix.',
+    needs_revision: 'The student fixes the open notes and uploads again.',
     completed: 'Approves this version and resolves all notes of this chapter.',
   },
   currentDeadline: 'Now: needs revision by {{revisionDeadline, weekdayDateTime}}',

@@ -55,7 +55,7 @@ export const reviews: IndonesianTranslations<typeof english> = {
   },
   decisionHints: {
     notes_only: 'Status tidak berubah, dan draf yang menunggu tetap ada di antrean Anda.',
-    needs_revision: 'Semua catatan wajib revisi yang tidak dicentang harus diperbaiki mahasiswa.',
+    needs_revision: 'Mahasiswa memperbaiki draf sesuai catatan, lalu mengunggah versi baru.',
     completed: 'Menyetujui versi ini dan menandai semua catatan di bab ini selesai.',
   },
   currentDeadline: 'Saat ini: perlu revisi paling lambat {{revisionDeadline, weekdayDateTime}}',
