@@ -1,0 +1,121 @@
+import { screen } from '@testing-library/react-native';
+
+import { createDraftFixture, uploadDraft } from '@/dev/backend/chapter-fixture';
+import { getUnsentKey } from '@/lib/storage/storage-keys';
+import { listKeys } from '@/lib/storage/versioned-storage';
+import { listRecords } from '@/tests/support/records';
+import { killApp } from '@/tests/support/render-app';
+import {
+  listChapterNotes,
+  openReview,
+  pressSendReview,
+  sendReview,
+} from '@/tests/support/review-actions';
+import { fillField, pressButton, pressControl } from '@/tests/support/screen-actions';
+
+async function startReview() {
+  const draft = await createDraftFixture();
+  await openReview(draft);
+  await fillField('New note', 'Cite a source.');
+  return draft;
+}
+
+async function restartApp(draft) {
+  await killApp();
+  await openReview(draft);
+}
+
+/** The server commits the review, and the app receives no response. */
+async function sendWithLostResponse(...choices) {
+  const sendRequest = globalThis.fetch;
+  const fetchSpy = jest.spyOn(globalThis, 'fetch').mockImplementation(async (url, options) => {
+    const response = await sendRequest(url, options);
+    if (String(options?.body).includes('submitReview')) {
+      throw new TypeError('Network request failed');
+    }
+    return response;
+  });
+
+  try {
+    await pressSendReview(...choices);
+    await screen.findByText(/^The server didn't answer/);
+  } finally {
+    fetchSpy.mockRestore();
+  }
+}
+
+it('restores a half-written review after the app is killed', async () => {
+  const draft = await startReview();
+  await pressButton('Add note');
+  await fillField('New note', 'The third objective rep');
+  await fillField('Page number', '4');
+  await pressControl('radio', 'Needs revision');
+
+  await restartApp(draft);
+
+  expect(screen.getByText('Cite a source.')).toBeOnTheScreen();
+  expect(screen.getByLabelText('New note')).toHaveDisplayValue('The third objective rep');
+  expect(screen.getByLabelText('Page number')).toHaveDisplayValue('4');
+  expect(screen.getByRole('radio', { name: 'Needs revision' })).toBeChecked();
+});
+
+it.each([
+  ['sent', () => sendReview('Notes only')],
+  ['discarded', () => pressButton('Discard')],
+  ['emptied', () => fillField('New note', '')],
+])('leaves no unsent work after the review is %s', async (_, finishReview) => {
+  const { lecturer } = await startReview();
+
+  await finishReview();
+
+  expect(await listKeys(getUnsentKey(lecturer.uid))).toEqual([]);
+});
+
+it('makes one review when a lost response is retried after a restart', async () => {
+  const draft = await startReview();
+  await sendWithLostResponse('Needs revision', '3 days');
+  await restartApp(draft);
+
+  await sendReview();
+
+  expect(await listChapterNotes(draft)).toHaveLength(1);
+  expect(await listRecords('notifications', { userId: draft.student.uid })).toHaveLength(1);
+});
+
+it('sends only the note that was added after a lost response', async () => {
+  const draft = await startReview();
+  await sendWithLostResponse('Notes only');
+  await screen.findByText(/^This review did arrive/);
+  await pressButton('Add note');
+  await fillField('New note', 'One more.');
+
+  await sendReview();
+
+  expect(await listChapterNotes(draft)).toMatchObject([
+    { body: 'Cite a source.' },
+    { body: 'One more.' },
+  ]);
+});
+
+it('refuses a decision that was written for an earlier version, and keeps the text', async () => {
+  const draft = await startReview();
+  await uploadDraft(draft);
+  await restartApp(draft);
+
+  await pressSendReview('Completed');
+
+  await screen.findByText(/the newest version has changed/);
+  expect(screen.getByLabelText('New note')).toHaveDisplayValue('Cite a source.');
+});
+
+it('sends the same text for the new version after the lecturer continues with it', async () => {
+  const draft = await startReview();
+  await uploadDraft(draft);
+  await pressButton('Continue with version 2');
+
+  await sendReview('Completed');
+
+  expect(await listChapterNotes(draft)).toMatchObject([
+    { body: 'Cite a source.', draftVersion: 2 },
+  ]);
+});
