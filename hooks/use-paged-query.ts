@@ -44,7 +44,7 @@ export function usePagedQuery<Name extends CollectionName>(
 
   function loadNextPage(): void {
     if (hasNextPage && state.data) {
-      const nextQueries = createNextPageQueries(firstPage, state.data, olderQueries.length === 0);
+      const nextQueries = createNextPageQueries(firstPage, lastPageQuery, state.data);
       setRequested({ queryHash, queries: [...olderQueries, ...nextQueries] });
     }
   }

@@ -11,8 +11,8 @@ export type PagedQuery<Name extends CollectionName> = LiveQuery<Name> &
  */
 export function createNextPageQueries<Name extends CollectionName>(
   firstPage: PagedQuery<Name>,
+  lastPage: LiveQuery<Name>,
   records: ReadableRecords[Name][],
-  isSecondPage: boolean,
 ): LiveQuery<Name>[] {
   const { newestFirstBy: timeField, filters = [] } = firstPage;
   const times = records.map((record) => Number(record[timeField]));
@@ -27,15 +27,15 @@ export function createNextPageQueries<Name extends CollectionName>(
     isTransient: true,
   };
 
-  // New records push old ones out of the first page. This query keeps those in the list.
-  const unboundedFirstPage: LiveQuery<Name> = {
-    ...firstPage,
-    filters: [...filters, [timeField, '>=', new Date(oldestTime)]],
+  // An insertion pushes a page's oldest record past its limit. This query keeps it in the list.
+  const unlimitedLastPage: LiveQuery<Name> = {
+    ...lastPage,
+    filters: [...(lastPage.filters ?? []), [timeField, '>=', new Date(oldestTime)]],
     limit: undefined,
     isTransient: true,
   };
 
-  return isSecondPage ? [unboundedFirstPage, nextPage] : [nextPage];
+  return [unlimitedLastPage, nextPage];
 }
 
 /** Returns each record of `pages` once, newest first. */
