@@ -5,8 +5,9 @@ import { escapeHtml } from '@/lib/supervision-log/escape-html';
 import { formatDate } from '@/locales/format-date';
 import type { Locale } from '@/locales/locale';
 
-const CHARACTERS_PER_LINE = 50;
-const MAX_REGULAR_LINE_COUNT = 36;
+const CHARACTERS_PER_LINE = 55;
+const MAX_COLUMN_LINE_COUNT = 8;
+const MAX_PAGE_LINE_COUNT = 45;
 
 function estimateLineCount(text: string): number {
   return text
@@ -14,38 +15,44 @@ function estimateLineCount(text: string): number {
     .reduce((count, line) => count + Math.max(1, Math.ceil(line.length / CHARACTERS_PER_LINE)), 0);
 }
 
-function renderRow(logEntry: LogEntry, rowNumber: number, locale: Locale): string {
+function renderEntry(logEntry: LogEntry, rowNumber: number, locale: Locale): string {
   const { heldAt, topic, signedAt } = logEntry;
   const advice = logEntry.advice ?? '';
+  const adviceHtml = `<p>${escapeHtml(advice)}</p>`;
 
-  // A row that is taller than a page would split. In compact type the longest texts fit on one.
-  const isCompact = estimateLineCount(`${topic}\n${advice}`) > MAX_REGULAR_LINE_COUNT;
+  // An entry that is taller than a page would split. Long advice therefore spans the columns, and
+  // the longest texts are set in smaller type without their line breaks.
+  const isWide = estimateLineCount(advice) > MAX_COLUMN_LINE_COUNT;
+  const isCompact = estimateLineCount(`${topic}\n${advice}`) > MAX_PAGE_LINE_COUNT;
 
   return `
-    <tr class="${isCompact ? 'compact' : ''}">
-      <td>${rowNumber}</td>
-      <td>${formatDate(heldAt, 'longWeekday', locale)},<br>${formatDate(heldAt, 'dateYear', locale)}</td>
-      <td><p class="topic">${escapeHtml(topic)}</p><p>${escapeHtml(advice)}</p></td>
-      <td>${formatDate(signedAt, 'dateYear', locale)},<br>${formatDate(signedAt, 'time', locale)}</td>
-      <td></td>
-    </tr>`;
+    <tbody class="${isCompact ? 'compact' : ''}">
+      <tr>
+        <td class="first" rowspan="${isWide ? 2 : 1}">${rowNumber}</td>
+        <td>${formatDate(heldAt, 'longWeekday', locale)},<br>${formatDate(heldAt, 'dateYear', locale)}</td>
+        <td><p class="topic">${escapeHtml(topic)}</p>${isWide ? '' : adviceHtml}</td>
+        <td>${formatDate(signedAt, 'dateYear', locale)},<br>${formatDate(signedAt, 'time', locale)}</td>
+        <td></td>
+      </tr>
+      ${isWide ? `<tr><td colspan="4">${adviceHtml}</td></tr>` : ''}
+    </tbody>`;
 }
 
 export function renderEntriesTable(t: TFunction, locale: Locale, logEntries: LogEntry[]): string {
-  const rows = logEntries.map((logEntry, index) => renderRow(logEntry, index + 1, locale));
-  const emptyRow = `<tr><td class="empty" colspan="5">${t('supervisionLog.pdf.noRows')}</td></tr>`;
+  const rows = logEntries.map((logEntry, index) => renderEntry(logEntry, index + 1, locale));
+  const emptyRow = `<tr><td class="first empty" colspan="5">${t('supervisionLog.pdf.noRows')}</td></tr>`;
 
   return `
     <table class="entries">
       <thead>
         <tr>
-          <th style="width: 6%">${t('supervisionLog.pdf.rowNumber')}</th>
+          <th class="first" style="width: 6%">${t('supervisionLog.pdf.rowNumber')}</th>
           <th style="width: 15.5%">${t('supervisionLog.pdf.dayAndDate')}</th>
           <th>${t('supervisionLog.pdf.topicAndAdvice')}</th>
           <th style="width: 15%">${t('supervisionLog.signedInApp')}</th>
           <th style="width: 9.5%">${t('supervisionLog.pdf.initials')}</th>
         </tr>
       </thead>
-      <tbody>${rows.length > 0 ? rows.join('') : emptyRow}</tbody>
+      ${rows.length > 0 ? rows.join('') : emptyRow}
     </table>`;
 }

@@ -6,6 +6,8 @@ export const LOG_STYLESHEET = `
 
   * { box-sizing: border-box; margin: 0 }
   body {
+    /* The page area clips a border that lies on its edge. */
+    padding: 0 1px;
     color: #000;
     font: 10pt/1.35 Helvetica, Arial, sans-serif;
     overflow-wrap: break-word;
@@ -21,7 +23,7 @@ export const LOG_STYLESHEET = `
   }
   table { width: 100%; border-spacing: 0; table-layout: fixed }
   th, td { text-align: left; vertical-align: top }
-  tr, footer { break-inside: avoid }
+  tbody, tr, footer { break-inside: avoid }
 
   .details { margin: 4mm 0 }
   .details th, .details td { padding: 0.5mm 0 }
@@ -30,7 +32,7 @@ export const LOG_STYLESHEET = `
 
   .entries { font-size: 9.5pt }
   .entries th, .entries td { padding: 1.5mm 2mm; border: solid; border-width: 0 0.75pt 0.75pt 0 }
-  .entries tr > :first-child { border-left-width: 0.75pt; text-align: center }
+  .entries .first { border-left-width: 0.75pt; text-align: center }
   .entries th {
     border-top-width: 0.75pt;
     background: #eee;
