@@ -1,5 +1,6 @@
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { EventIcon } from '@/components/history/event-icon';
 import { Column, Row } from '@/components/ui/flex';
@@ -28,10 +29,8 @@ export const NotificationRow = memo(function NotificationRow({
   const markNotificationRead = useMarkNotificationRead();
 
   const text = translateEvent(t, notification);
-  const metadata = joinMetadata(
-    notification.counterpartName,
-    formatDayAndTime(notification.createdAt),
-  );
+  const time = formatDayAndTime(notification.createdAt);
+  const { counterpartName } = notification;
 
   function openNotification(): void {
     if (isUnread) {
@@ -42,8 +41,8 @@ export const NotificationRow = memo(function NotificationRow({
 
   return (
     <Touchable
-      aria-label={joinMetadata(isUnread && t('notifications.unread'), text, metadata)}
-      style={{ paddingVertical: SPACING.md }}
+      aria-label={joinMetadata(isUnread && t('notifications.unread'), text, counterpartName, time)}
+      style={styles.row}
       onPress={openNotification}
     >
       <Row>
@@ -51,11 +50,21 @@ export const NotificationRow = memo(function NotificationRow({
           <EventIcon content={notification} />
           <Column fill gap="xxs">
             <Text variant={isUnread ? 'bodyStrong' : 'body'}>{text}</Text>
-            <Text variant="metadata">{metadata}</Text>
+            <Row gap="none" wrap style={styles.metadata}>
+              <Text variant="metadata" color="foreground">
+                {counterpartName}
+              </Text>
+              <Text variant="metadata">{time}</Text>
+            </Row>
           </Column>
         </Row>
         {isUnread && <Icon name="ellipse" size="xs" color="primary" />}
       </Row>
     </Touchable>
   );
+});
+
+const styles = StyleSheet.create({
+  row: { paddingVertical: SPACING.md },
+  metadata: { columnGap: SPACING.sm },
 });

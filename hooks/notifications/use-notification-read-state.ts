@@ -3,6 +3,7 @@ import { useMutation, useMutationState } from '@tanstack/react-query';
 import { useServices } from '@/contexts/services-context';
 import { useSession } from '@/contexts/session-context';
 import type { Notification } from '@/domain/notifications/notification';
+import { MINUTE_MS } from '@/domain/time';
 import { useAction, type Action } from '@/hooks/use-action';
 import { useLiveQuery } from '@/hooks/use-live-query';
 import { assertOnline } from '@/lib/connectivity';
@@ -23,6 +24,8 @@ export function useMarkNotificationRead(): (notificationId: string) => void {
     mutationFn: (notificationId: string) =>
       markNotificationRead(firebase.firestore, notificationId),
     onError: (error) => crashReporter.reportError(error),
+    // React Query polls an unobserved pending mutation at this interval, and the default is 0.
+    gcTime: MINUTE_MS,
   });
 
   return mutate;
