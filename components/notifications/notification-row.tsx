@@ -50,8 +50,8 @@ export const NotificationRow = memo(function NotificationRow({
           <EventIcon content={notification} />
           <Column fill gap="xxs">
             <Text variant={isUnread ? 'bodyStrong' : 'body'}>{text}</Text>
-            <Row gap="none" wrap style={styles.metadata}>
-              <Text variant="metadata" color="foreground">
+            <Row gap="none" wrap>
+              <Text variant="metadata" color="foreground" style={styles.name}>
                 {counterpartName}
               </Text>
               <Text variant="metadata">{time}</Text>
@@ -66,5 +66,5 @@ export const NotificationRow = memo(function NotificationRow({
 
 const styles = StyleSheet.create({
   row: { paddingVertical: SPACING.md },
-  metadata: { columnGap: SPACING.sm },
+  name: { marginRight: SPACING.sm },
 });

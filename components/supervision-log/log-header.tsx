@@ -4,24 +4,17 @@ import { useTranslation } from 'react-i18next';
 
 import { DetailHeader } from '@/components/ui/header';
 import { IconAction } from '@/components/ui/icon-action';
-import { useSession } from '@/contexts/session-context';
-import {
-  getCounterpartId,
-  getMemberName,
-  type Supervision,
-} from '@/domain/supervisions/supervision';
+import type { Supervision } from '@/domain/supervisions/supervision';
+import { useCounterpartName } from '@/hooks/meetings/use-counterpart-name';
 import { useCanEditLog } from '@/hooks/supervision-log/use-can-edit-log';
 
 export function LogHeader({ supervision }: { supervision: Supervision }): ReactNode {
   const { t } = useTranslation();
-  const { uid } = useSession();
+  const counterpartName = useCounterpartName(supervision.id);
   const canEditLog = useCanEditLog(supervision);
 
   return (
-    <DetailHeader
-      title={t('supervisionLog.title')}
-      subtitle={getMemberName(supervision, getCounterpartId(supervision, uid))}
-    >
+    <DetailHeader title={t('supervisionLog.title')} subtitle={counterpartName}>
       {canEditLog && (
         <>
           <IconAction

@@ -1,3 +1,4 @@
+import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -8,15 +9,15 @@ import { FilterTabs } from '@/components/ui/filter-tabs';
 import { DetailHeader } from '@/components/ui/header';
 import { Screen } from '@/components/ui/screen';
 import { SPACING } from '@/constants/theme';
-import { useSession } from '@/contexts/session-context';
-import { getCounterpartId, getMemberName } from '@/domain/supervisions/supervision';
+import { useCounterpartName } from '@/hooks/meetings/use-counterpart-name';
 import type { HistoryFilter } from '@/lib/history/history-queries';
 
 const FILTERS: HistoryFilter[] = ['all', 'meeting', 'draft', 'note', 'status'];
 
 export default function HistoryRoute(): ReactNode {
   const { t } = useTranslation();
-  const { uid } = useSession();
+  const { supervisionId } = useLocalSearchParams<{ supervisionId: string }>();
+  const counterpartName = useCounterpartName(supervisionId);
   const [filter, setFilter] = useState<HistoryFilter>('all');
 
   const options = FILTERS.map((value) => ({ value, label: t(`history.filters.${value}`) }));
@@ -24,14 +25,7 @@ export default function HistoryRoute(): ReactNode {
   return (
     <SupervisionRoute>
       {(supervision) => (
-        <Screen
-          header={
-            <DetailHeader
-              title={t('history.title')}
-              subtitle={getMemberName(supervision, getCounterpartId(supervision, uid))}
-            />
-          }
-        >
+        <Screen header={<DetailHeader title={t('history.title')} subtitle={counterpartName} />}>
           <View style={styles.filters}>
             <FilterTabs options={options} value={filter} onChange={setFilter} />
           </View>
