@@ -142,23 +142,25 @@ test('students', async ({ openApp, t }) => {
   await captureScreen(page, 'home-review-mode-ended');
 });
 
-test('invites', async ({ openApp, t }) => {
-  const lecturer = await createLecturer();
-  const page = await openApp(lecturer);
+test('no students', async ({ openApp, t }) => {
+  const page = await openApp(await createLecturer());
 
   await page.getByText(t('students.noActiveTitle')).waitFor();
   await captureScreen(page, 'home-students-empty');
 
-  await clickButton(page, t('students.invite'));
+  await reloadIntoLoadingState(page);
+  await captureScreen(page, 'home-students-loading');
+});
+
+test('invites', async ({ openApp, t }) => {
+  const { lecturer } = await createSupervisionFixture();
+  const page = await openApp(lecturer, '/invites');
+
   await clickButton(page, t('invites.newCode'));
   await page.getByLabel(t('invites.studentName')).fill('Nur Halimah');
   await captureScreen(page, 'home-invite-new');
 
-  await createSupervisionFixture({ lecturer });
   await clickButton(page, t('invites.generate'));
   await page.getByRole('button', { name: t('invites.share') }).waitFor();
   await captureScreen(page, 'home-invites');
-
-  await reloadIntoLoadingState(page);
-  await captureScreen(page, 'home-students-loading');
 });

@@ -1,5 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
-import { Modal } from 'react-native';
+import { Modal, Platform } from 'react-native';
 
 import { pressButton, pressControl } from '@/tests/support/screen-actions';
 
@@ -9,5 +9,7 @@ export async function selectMenuItem(itemName, buttonName = 'More actions') {
   const modal = screen.UNSAFE_getAllByType(Modal).find(({ props }) => props.visible);
 
   await pressControl('menuitem', itemName);
-  await act(async () => modal.props.onDismiss());
+  if (Platform.OS === 'ios') {
+    await act(async () => modal.props.onDismiss());
+  }
 }
