@@ -44,7 +44,7 @@ export function FailedMessageActions({
   }
 
   return (
-    <Row justify="flex-end" wrap>
+    <Row gap="xl" justify="flex-end" wrap>
       <Button
         variant="text"
         icon="trash-outline"
@@ -52,12 +52,14 @@ export function FailedMessageActions({
         isDestructive
         onPress={deleteMessage}
       />
-      <Button
-        variant="text"
-        icon="refresh"
-        label={shouldOmitDraft ? t('chat.sendWithoutDraft') : t('common.retry')}
-        onPress={() => messageQueue.setMessageStatus(retriedMessage, 'queued')}
-      />
+      {supervisionStatus === 'active' && (
+        <Button
+          variant="text"
+          icon="refresh"
+          label={shouldOmitDraft ? t('chat.sendWithoutDraft') : t('common.retry')}
+          onPress={() => messageQueue.setMessageStatus(retriedMessage, 'queued')}
+        />
+      )}
     </Row>
   );
 }

@@ -81,7 +81,7 @@ export function MessageComposer({ supervision, onEnqueued }: MessageComposerProp
 }
 
 const styles = StyleSheet.create({
-  composer: { paddingVertical: SPACING.sm, paddingLeft: SPACING.sm, paddingRight: SPACING.md },
+  composer: { paddingVertical: SPACING.sm, paddingHorizontal: SPACING.md },
   input: {
     ...TYPOGRAPHY.input,
     flex: 1,
@@ -91,6 +91,8 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.md - SIZES.border,
     borderRadius: SIZES.touchTarget / 2,
     borderWidth: SIZES.border,
+    outlineStyle: 'solid',
+    outlineWidth: 0,
   },
   sendButton: { alignItems: 'center', marginLeft: SPACING.xs, borderRadius: RADII.round },
 });

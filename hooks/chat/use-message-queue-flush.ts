@@ -12,15 +12,17 @@ import { sendMessage } from '@/lib/chat/send-message';
 
 /** Sends the queued messages whenever the phone is online. Call it once per session. */
 export function useMessageQueueFlush(): void {
-  const { firestore } = useServices().firebase;
+  const { firebase, crashReporter } = useServices();
   const { messageQueue } = useSession();
   const isOnline = useIsOnline();
 
   useEffect(() => {
     if (isOnline) {
-      return startQueueFlush(messageQueue, (message) => sendMessage(firestore, message));
+      return startQueueFlush(messageQueue, (message) =>
+        sendMessage(firebase.firestore, message, crashReporter),
+      );
     }
-  }, [firestore, isOnline, messageQueue]);
+  }, [crashReporter, firebase, isOnline, messageQueue]);
 
   // A closed thread is observed too, so that its cached page holds each message that was sent.
   const queuedMessages = useQueuedMessages();
