@@ -1,9 +1,10 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ActivityIndicator } from 'react-native';
 
-import { IconAction } from '@/components/ui/icon-action';
-import { HeaderMenu } from '@/components/ui/menu';
+import { HeaderMenu, type MenuItem } from '@/components/ui/menu';
+import { useTheme } from '@/contexts/theme-context';
 import type { Chapter } from '@/domain/chapters/chapter';
 import { useDraftUploadStore } from '@/hooks/drafts/use-draft-upload';
 import { useCommand } from '@/hooks/use-command';
@@ -18,6 +19,7 @@ interface ChapterMenuProps {
 
 export function ChapterMenu({ chapter, versions }: ChapterMenuProps): ReactNode {
   const { t } = useTranslation();
+  const { colors } = useTheme();
   const uploadStore = useDraftUploadStore();
   const deleteChapter = useCommand('deleteChapter');
   const { id: chapterId, supervisionId, title } = chapter;
@@ -33,32 +35,26 @@ export function ChapterMenu({ chapter, versions }: ChapterMenuProps): ReactNode 
     },
   });
 
-  if (deletion.isPending) {
-    return (
-      <IconAction
-        icon="trash-outline"
-        label={t('chapters.delete')}
-        isBusy
-        onPress={deletion.runAction}
-      />
-    );
-  }
+  const items: MenuItem[] = [
+    {
+      label: t('chapters.rename'),
+      icon: 'pencil-outline',
+      onSelect: () => router.push(`/supervisions/${supervisionId}/chapters/${chapterId}/edit`),
+    },
+    {
+      label: t('chapters.delete'),
+      icon: 'trash-outline',
+      isDestructive: true,
+      onSelect: deletion.runAction,
+    },
+  ];
 
   return (
-    <HeaderMenu
-      items={[
-        {
-          label: t('chapters.rename'),
-          icon: 'pencil-outline',
-          onSelect: () => router.push(`/supervisions/${supervisionId}/chapters/${chapterId}/edit`),
-        },
-        {
-          label: t('chapters.delete'),
-          icon: 'trash-outline',
-          isDestructive: true,
-          onSelect: deletion.runAction,
-        },
-      ]}
-    />
+    <>
+      {deletion.isPending && (
+        <ActivityIndicator aria-label={t('common.loading')} color={colors.foreground} />
+      )}
+      <HeaderMenu items={items} />
+    </>
   );
 }
