@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { createDraftFixture } from '@/dev/backend/chapter-fixture';
+import { pickFile } from '@/tests/support/chapter-screens';
 import { getRecord, listRecords } from '@/tests/support/records';
 import { renderApp, resetDevice } from '@/tests/support/render-app';
 import { sendReview } from '@/tests/support/review-actions';
@@ -52,11 +53,10 @@ it("lists the revision and its deadline on the student's dashboard", async () =>
 it('returns the chapter to in progress when the student uploads version 2', async () => {
   const { student, lecturer, chapterId } = await createDraftFixture();
   await requestRevisionInThreeDays(lecturer);
-  const { documentPicker } = await renderApp({ user: student });
-  documentPicker.pickDocument.mockResolvedValue(createRandomFile());
+  const services = await renderApp({ user: student });
   await pressButton(/^1 note to fix/);
 
-  await pressButton('Upload version 2');
+  await pickFile(services, createRandomFile(), 'Upload version 2');
 
   expect(await screen.findByText('In progress')).toBeOnTheScreen();
   expect(await screen.findByText('Pending review')).toBeOnTheScreen();

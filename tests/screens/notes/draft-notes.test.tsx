@@ -9,7 +9,8 @@ import {
 import { runCommandAs } from '@/dev/backend/test-user';
 import { getUnsentKey } from '@/lib/storage/storage-keys';
 import { listKeys } from '@/lib/storage/versioned-storage';
-import { killApp, renderApp } from '@/tests/support/render-app';
+import { renderDraft } from '@/tests/support/chapter-screens';
+import { killApp } from '@/tests/support/render-app';
 import { fillField, pressButton } from '@/tests/support/screen-actions';
 import { setSupervisionStatus } from '@/tests/support/supervision-status';
 
@@ -18,11 +19,8 @@ async function createNoteFixture() {
   return { ...draft, noteId: await addNote(draft, { body: 'Cite a source.' }) };
 }
 
-async function openNotes({ supervisionId, draftId }, user) {
-  const services = await renderApp({
-    user,
-    url: `/supervisions/${supervisionId}/drafts/${draftId}`,
-  });
+async function openNotes(fixture, user) {
+  const services = await renderDraft(fixture, { user });
   await screen.findByText('Cite a source.');
   return services;
 }

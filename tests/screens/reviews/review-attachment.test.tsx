@@ -3,7 +3,8 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { createDraftFixture } from '@/dev/backend/chapter-fixture';
 import { storeFile } from '@/dev/backend/file-fixture';
 import { createFakeFileStore } from '@/dev/fakeFileStore';
-import { killApp, renderApp, resetDevice } from '@/tests/support/render-app';
+import { renderDraft } from '@/tests/support/chapter-screens';
+import { killApp, resetDevice } from '@/tests/support/render-app';
 import {
   listChapterNotes,
   openReview,
@@ -38,12 +39,11 @@ function waitForUpload(fileName = 'Bab 1.pdf') {
 
 it('delivers the marked-up file to the student byte for byte', async () => {
   const file = createRandomFile(2_500_000, '[REVISI] Bab 3 #2 100% final?.pdf');
-  const { student, supervisionId, draftId } = await attachFile(file);
+  const draft = await attachFile(file);
   await waitForUpload(file.name);
   await sendReview('Notes only');
   await resetDevice();
-  const url = `/supervisions/${supervisionId}/drafts/${draftId}`;
-  const { fileViewer } = await renderApp({ user: student, url });
+  const { fileViewer } = await renderDraft(draft);
 
   await pressButton(file.name);
 
