@@ -10,7 +10,6 @@ import { useTheme } from '@/contexts/theme-context';
 import type { Meeting } from '@/domain/meetings/meeting';
 import { useMeetingFormat } from '@/hooks/meetings/use-meeting-format';
 import { useDateFormat } from '@/hooks/use-date-format';
-import { joinMetadata } from '@/lib/format-text';
 
 interface MeetingSummaryProps {
   meeting: Meeting;
@@ -45,8 +44,9 @@ export function MeetingSummary({
         <Text variant="cardTitle" numberOfLines={2}>
           {title ?? meeting.agenda}
         </Text>
-        <Text variant="metadata" numberOfLines={2}>
-          {joinMetadata(formatDayAndTimeRange(meeting), formatVenue(meeting))}
+        <Text variant="metadata">{formatDayAndTimeRange(meeting)}</Text>
+        <Text variant="metadata" numberOfLines={1}>
+          {formatVenue(meeting)}
         </Text>
         {hasStatus && <MeetingStatusBadge meeting={meeting} />}
       </Column>

@@ -6,7 +6,7 @@ import { LogEntryControl } from '@/components/supervision-log/log-entry-control'
 import { Button } from '@/components/ui/button';
 import { Text } from '@/components/ui/text';
 import { useCurrentUser } from '@/contexts/session-context';
-import { canEditMeeting } from '@/domain/meetings/meeting-transitions';
+import { canEditMeeting, isMeetingDone } from '@/domain/meetings/meeting-transitions';
 import { useSupervision } from '@/hooks/supervisions/use-supervisions';
 import { useNow } from '@/hooks/use-now';
 import { openMeetingSheet } from '@/lib/meetings/meeting-navigation';
@@ -25,7 +25,7 @@ export const PastMeetingCard = memo(function PastMeetingCard({
     role === 'student' && supervision?.status === 'active' && canEditMeeting(meeting, now);
 
   return (
-    <MeetingCard meeting={meeting} hasName={hasName} hasStatus>
+    <MeetingCard meeting={meeting} hasName={hasName} hasStatus={!isMeetingDone(meeting)}>
       {declineReason !== null && (
         <Text color="foregroundMuted" numberOfLines={3}>
           {t('meetings.list.declineReason', { declineReason })}

@@ -47,7 +47,7 @@ export function UpcomingMeetings({ supervision, isReadOnly }: UpcomingMeetingsPr
           title={t('meetings.list.noUpcomingTitle')}
           message={t(`meetings.list.noUpcomingMessage.${isReadOnly ? 'readOnly' : role}`)}
         >
-          {supervision ? (
+          {role === 'student' ? (
             <BookMeetingButton supervision={supervision} />
           ) : (
             <Button label={t('officeHours.open')} onPress={() => router.push('/office-hours')} />

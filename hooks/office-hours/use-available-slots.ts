@@ -12,7 +12,7 @@ export function useAvailableSlots(
   input: CommandInput<'listAvailableSlots'>,
 ): UseQueryResult<OfficeHoursSlot[]> {
   const { uid } = useSession();
-  const { firebase } = useServices();
+  const { firebase, crashReporter } = useServices();
 
   return useQuery({
     queryKey: [uid, 'availableSlots', input],
@@ -21,7 +21,11 @@ export function useAvailableSlots(
         commandName: 'listAvailableSlots',
         idempotencyKey: randomUUID(),
         input,
+      }).catch((error: unknown) => {
+        crashReporter.reportError(error);
+        throw error;
       });
+
       return availableSlots;
     },
     staleTime: 0,

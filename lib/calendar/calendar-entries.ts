@@ -48,7 +48,7 @@ export function getDayEntries(entriesByDay: EntriesByDay, day: number): Calendar
   return entriesByDay.get(formatDayKey(day)) ?? [];
 }
 
-/** One dot for each entry or, on a day with more than `MAX_DOT_COUNT`, for each type first. */
+/** One dot for each type, then one for each further entry up to `MAX_DOT_COUNT` in all. */
 export function selectDotTypes(entries: CalendarEntry[]): EntryType[] {
   const types = entries.map(({ type }) => type);
   const distinctTypes = [...new Set(types)];

@@ -18,7 +18,7 @@ export const meetings: IndonesianTranslations<typeof english> = {
     unanswered: 'Tidak dijawab',
   },
   mode: { in_person: 'Tatap muka', virtual: 'Daring' },
-  durationMinutes: '{{durationMin}} menit',
+  durationMinutes: '{{durationMin}} mnt',
   durationOneHour: '1 jam',
   list: {
     requests: 'Pengajuan',
@@ -72,7 +72,7 @@ export const meetings: IndonesianTranslations<typeof english> = {
     date: 'Tanggal',
     start: 'Mulai',
     duration: 'Durasi',
-    customDuration: 'Lainnya',
+    customDuration: 'Lain',
     customDurationLabel: 'Durasi dalam menit',
     customDurationHint: 'Dari {{min}} sampai {{max}} menit.',
     mode: 'Cara bertemu',

@@ -1,0 +1,140 @@
+import { screen } from '@testing-library/react-native';
+
+import { createChapter, requestRevision } from '@/dev/backend/chapter-fixture';
+import {
+  cancelMeeting,
+  createApprovedMeeting,
+  createDoneMeeting,
+  createRequestedMeeting,
+  declineMeeting,
+} from '@/dev/backend/meeting-fixture';
+import { createStudent, createSupervisionFixture } from '@/dev/backend/supervision-fixture';
+import { DAY_MS, HOUR_MS } from '@/domain/time';
+import { registerPushId, waitForPush } from '@/tests/support/delivered-pushes';
+import { submitSheet, waitForButtonRemoval } from '@/tests/support/meeting-actions';
+import { getJakartaTimestamp } from '@/tests/support/meeting-data';
+import { getRecord, listRecords } from '@/tests/support/records';
+import { killApp, renderApp } from '@/tests/support/render-app';
+import { pressButton, pressControl } from '@/tests/support/screen-actions';
+
+async function openPastMeetings(user, options) {
+  await renderApp({ ...options, user, url: '/meetings' });
+  await pressControl('tab', 'Past');
+}
+
+async function createCancelledMeetings(fixture, meetingCount) {
+  for (let index = 0; index < meetingCount; index += 1) {
+    const startAt = Date.now() + 2 * DAY_MS + index * HOUR_MS;
+    await cancelMeeting(fixture, await createRequestedMeeting(fixture, { startAt }));
+  }
+}
+
+it('approves a request in 1 tap from the Meetings tab', async () => {
+  const fixture = await createSupervisionFixture();
+  const meeting = await createRequestedMeeting(fixture);
+  await renderApp({ user: fixture.lecturer, url: '/meetings' });
+
+  await pressButton(/^Approve Ayu Lestari/);
+
+  await waitForButtonRemoval(/^Approve Ayu Lestari/);
+  expect(await getRecord('meetings', meeting.id)).toMatchObject({ status: 'approved' });
+});
+
+it('shows one instant in Jakarta time on screen and in Makassar time in the push', async () => {
+  const student = await createStudent({ timeZone: 'Asia/Makassar' });
+  const fixture = await createSupervisionFixture({ student });
+  await registerPushId(student);
+  await createRequestedMeeting(fixture, { startAt: getJakartaTimestamp(3, '10:00') });
+  await renderApp({ user: fixture.lecturer, url: '/meetings' });
+
+  await pressButton(/^Approve Ayu Lestari/);
+
+  expect(await screen.findByText('10:00')).toBeOnTheScreen();
+  const push = await waitForPush(student, 'meeting_update');
+  expect(push.body).toMatch(/^Meeting approved for .*, 11:00$/);
+});
+
+it('names the student whose approved meeting conflicts with a request', async () => {
+  const fixture = await createSupervisionFixture();
+  const { lecturer } = fixture;
+  const student = await createStudent({ fullName: 'Nur Halimah' });
+  const { startAt } = await createRequestedMeeting(fixture);
+  await createApprovedMeeting(await createSupervisionFixture({ student, lecturer }), { startAt });
+
+  await renderApp({ user: lecturer, url: '/meetings' });
+
+  expect(await screen.findByText(/^Clashes with your meeting with Nur Halimah/)).toBeOnTheScreen();
+});
+
+it('lists a request whose start has passed as not answered', async () => {
+  const fixture = await createSupervisionFixture();
+  await createRequestedMeeting(fixture, { now: Date.now() - 3 * DAY_MS });
+
+  await openPastMeetings(fixture.student);
+
+  expect(await screen.findByText('Not answered')).toBeOnTheScreen();
+});
+
+it('sends a declined meeting again from Past', async () => {
+  const fixture = await createSupervisionFixture();
+  const meeting = await declineMeeting(fixture, await createRequestedMeeting(fixture));
+  await openPastMeetings(fixture.student);
+  await screen.findByText('Reason: I am teaching then.');
+
+  await pressButton('Edit to send again');
+  await submitSheet('Send again');
+
+  expect(await getRecord('meetings', meeting.id)).toMatchObject({ status: 'requested' });
+});
+
+it('offers to sign a done meeting that is older than the first page', async () => {
+  const fixture = await createSupervisionFixture({ now: Date.now() - 7 * DAY_MS });
+  const meeting = await createDoneMeeting(fixture);
+  await createCancelledMeetings(fixture, 20);
+  await openPastMeetings(fixture.lecturer);
+  await screen.findByText('To sign');
+
+  await pressButton(/^Sign the meeting with Ayu Lestari/);
+
+  await waitForButtonRemoval(/^Sign the meeting with Ayu Lestari/);
+  expect(await listRecords('logEntries', { meetingId: meeting.id })).toHaveLength(1);
+});
+
+it('opens a listed past meeting after an offline restart', async () => {
+  const fixture = await createSupervisionFixture();
+  await createDoneMeeting(fixture);
+  await openPastMeetings(fixture.student);
+  await screen.findByText('Sampling');
+  await killApp();
+  await openPastMeetings(fixture.student, { isOnline: false });
+
+  await pressButton(/Sampling/);
+
+  expect(await screen.findByText('No minutes yet.')).toBeOnTheScreen();
+});
+
+it("opens the month view on a week day's meetings and deadlines", async () => {
+  const fixture = await createSupervisionFixture();
+  await createApprovedMeeting(fixture, { startAt: getJakartaTimestamp(3, '10:00') });
+  await requestRevision(await createChapter(fixture), {
+    revisionDeadline: getJakartaTimestamp(3, '23:59'),
+  });
+  await renderApp({ user: fixture.lecturer, url: '/meetings' });
+
+  await pressButton(/1 meeting · 1 deadline$/);
+
+  expect(await screen.findByRole('radio', { name: /1 meeting · 1 deadline$/ })).toBeChecked();
+  expect(screen.getByText('Room B-204 · Sampling')).toBeOnTheScreen();
+  expect(screen.getByText('Revision due · Research Method')).toBeOnTheScreen();
+});
+
+it('shows a done meeting in an earlier month', async () => {
+  const fixture = await createSupervisionFixture();
+  await createDoneMeeting(fixture, { startAt: Date.parse('2024-10-31T23:00+07:00') });
+  await renderApp({ user: fixture.lecturer, url: '/calendar?date=2024-11-05' });
+
+  await pressButton('Previous month');
+  await pressControl('radio', 'Thursday, 31 October 2024 · 1 meeting');
+
+  expect(await screen.findByText('Done · Room B-204 · Sampling')).toBeOnTheScreen();
+});
