@@ -28,7 +28,7 @@ export function UpcomingMeetings({ supervision, isReadOnly }: UpcomingMeetingsPr
     buildUpcomingRows(meetings, now),
   );
 
-  const isEmpty = state.data?.length === 0;
+  const hasMeetings = Boolean(state.data?.length);
 
   return (
     <MeetingList
@@ -38,7 +38,7 @@ export function UpcomingMeetings({ supervision, isReadOnly }: UpcomingMeetingsPr
         <>
           {supervision && <ReadOnlyNotice supervision={supervision} />}
           <SupervisionWeek supervision={supervision} />
-          {!isEmpty && <BookMeetingButton supervision={supervision} />}
+          {hasMeetings && <BookMeetingButton supervision={supervision} />}
         </>
       }
       placeholder={

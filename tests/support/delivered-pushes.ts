@@ -9,10 +9,10 @@ export function registerPushId(user) {
 
 /** Waits until the Functions emulator has sent `user` a push of `type`, and returns it. */
 export function waitForPush(user, type) {
-  const query = getFirestore()
-    .collection('devPushes')
-    .where('data.userId', '==', user.uid)
-    .where('data.type', '==', type);
+  const query = getFirestore().collection('devPushes').where('data.userId', '==', user.uid);
 
-  return waitUntil(async () => (await query.get()).docs[0]?.data());
+  return waitUntil(async () => {
+    const { docs } = await query.get();
+    return docs.map((document) => document.data()).find((push) => push.data.type === type);
+  });
 }
