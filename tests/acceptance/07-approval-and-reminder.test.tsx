@@ -7,7 +7,7 @@ import { HOUR_MS, MINUTE_MS } from '@/domain/time';
 import { runScheduledJobs } from '@/functions/src/jobs/run-scheduled-jobs';
 import { registerPushId, waitForPush } from '@/tests/support/delivered-pushes';
 import { listRecords } from '@/tests/support/records';
-import { killApp, renderApp } from '@/tests/support/render-app';
+import { renderApp, resetDevice } from '@/tests/support/render-app';
 import { pressButton } from '@/tests/support/screen-actions';
 
 async function approveMeetingAsLecturer() {
@@ -20,7 +20,7 @@ async function approveMeetingAsLecturer() {
   await renderApp({ user: lecturer, url: '/meetings' });
   await pressButton(/^Approve Ayu Lestari/);
   await screen.findByText('Meeting approved');
-  await killApp();
+  await resetDevice();
   return { student, meeting };
 }
 
