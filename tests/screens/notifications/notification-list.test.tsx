@@ -37,6 +37,7 @@ it('marks all notifications read, beyond the loaded page', async () => {
   const fixture = await createSupervisionFixture();
   await createStudentNotifications(fixture, 35);
   await renderApp({ user: fixture.student });
+  await screen.findByText('Your thesis');
   await pressButton('Notifications, 35 new');
 
   await pressButton('Mark all read');
