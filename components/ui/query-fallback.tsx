@@ -5,6 +5,7 @@ import { Button } from '@/components/ui/button';
 import { Placeholder } from '@/components/ui/placeholder';
 import { Skeleton, SkeletonRows } from '@/components/ui/skeleton';
 import { useSession } from '@/contexts/session-context';
+import { useSyncStatus } from '@/hooks/use-sync-status';
 import type { QueryState } from '@/lib/cache/live-query';
 import { navigateBack } from '@/lib/navigation';
 
@@ -19,8 +20,9 @@ export interface QueryFallbackProps {
 export function QueryFallback({ status, skeleton }: QueryFallbackProps): ReactNode {
   const { t } = useTranslation();
   const { liveQueries } = useSession();
+  const syncStatus = useSyncStatus();
 
-  switch (status) {
+  switch (status === 'ready' ? syncStatus : status) {
     case 'loading':
       return <Skeleton>{skeleton ?? <SkeletonRows />}</Skeleton>;
     case 'offline':

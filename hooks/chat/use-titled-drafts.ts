@@ -2,7 +2,7 @@ import type { Draft } from '@/domain/drafts/draft';
 import type { Supervision } from '@/domain/supervisions/supervision';
 import { useChapters } from '@/hooks/chapters/use-chapters';
 import { useSupervisionDrafts } from '@/hooks/drafts/use-supervision-drafts';
-import { useIsOnline } from '@/hooks/use-is-online';
+import { useSyncStatus } from '@/hooks/use-sync-status';
 import { combineQueryStates, mapQueryState, type QueryState } from '@/lib/cache/live-query';
 
 type SupervisionKey = Pick<Supervision, 'id' | 'status'>;
@@ -34,12 +34,11 @@ export function useReferencedDraft(
   supervision: SupervisionKey,
   draftId: string | null,
 ): QueryState<TitledDraft | null> {
-  const isOnline = useIsOnline();
+  const syncStatus = useSyncStatus();
   const state = mapQueryState(
     useTitledDrafts(supervision),
     (drafts) => drafts.find(({ id }) => id === draftId) ?? null,
   );
 
-  // Offline, a missing draft may only be newer than the phone's copy.
-  return state.data === null && !isOnline ? { status: 'offline' } : state;
+  return state.data === null && syncStatus !== 'ready' ? { status: syncStatus } : state;
 }

@@ -10,6 +10,7 @@ import { MINUTE_MS } from '@/domain/time';
 import type { CachedRecord, QueryDefinition, QueryState } from '@/lib/cache/live-query';
 import { addQueryListener } from '@/lib/cache/query-listener';
 import { QueryStorage } from '@/lib/cache/query-storage';
+import { SyncTracker } from '@/lib/cache/sync-tracker';
 import type { Services } from '@/lib/services';
 
 /** A listener outlives its last screen by this long, so that going back reads no document again. */
@@ -37,6 +38,7 @@ function reuseEqualRecords(previous: CachedRecord[], next: CachedRecord[]): Cach
 
 /** Feeds one account's queries into React Query: the phone's copy first, then the server's. */
 export class LiveQueryStore {
+  readonly syncTracker = new SyncTracker();
   private readonly subscriptions = new Map<string, Subscription>();
   private readonly storage: QueryStorage;
   private isClosed = false;
@@ -117,18 +119,35 @@ export class LiveQueryStore {
   }
 
   private addListener(definition: QueryDefinition): () => void {
-    return addQueryListener(this.services.firebase.firestore, this.uid, definition, {
-      onRecords: (records) => this.updateRecords(definition, records),
-      onUnreachable: () => {
-        if (this.getState(definition)?.status !== 'ready') {
-          this.setState(definition, { status: 'offline' });
-        }
+    this.syncTracker.setStatus(definition, 'loading');
+
+    const removeListener = addQueryListener(
+      this.services.firebase.firestore,
+      this.uid,
+      definition,
+      {
+        onRecords: (records) => {
+          this.updateRecords(definition, records);
+          this.syncTracker.setStatus(definition, 'ready');
+        },
+        onUnreachable: () => {
+          this.syncTracker.setStatus(definition, 'offline');
+          if (this.getState(definition)?.status !== 'ready') {
+            this.setState(definition, { status: 'offline' });
+          }
+        },
+        onError: (error) => {
+          this.services.crashReporter.reportError(error);
+          this.setState(definition, { status: 'error' });
+          this.syncTracker.setStatus(definition, 'ready');
+        },
       },
-      onError: (error) => {
-        this.services.crashReporter.reportError(error);
-        this.setState(definition, { status: 'error' });
-      },
-    });
+    );
+
+    return () => {
+      removeListener();
+      this.syncTracker.setStatus(definition, 'ready');
+    };
   }
 
   private updateRecords(definition: QueryDefinition, serverRecords: CachedRecord[]): void {

@@ -15,7 +15,7 @@ type Filter<Field> = [
 
 export interface QueryDefinition<Field extends string = string> {
   collection: CollectionName;
-  /** Selects one document, for a collection that is keyed by uid. */
+  /** Selects one document; the other options then do not apply. */
   documentId?: string;
   /** The filter that limits the collection to the account's own records is added to these. */
   filters?: Filter<Field>[];

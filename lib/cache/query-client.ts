@@ -11,7 +11,7 @@ export function createQueryClient(): QueryClient {
         retry: false,
       },
       // An offline action fails at once with its own message; it must not wait for a connection.
-      mutations: { networkMode: 'always', gcTime: 0 },
+      mutations: { networkMode: 'always' },
     },
   });
 }
