@@ -3,6 +3,7 @@ import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useServices } from '@/contexts/services-context';
+import { FileError } from '@/domain/files/validate-file';
 import { OfflineError } from '@/lib/connectivity';
 import { getErrorMessage, type ReasonMessages } from '@/lib/error-message';
 import { showToast } from '@/lib/feedback';
@@ -37,7 +38,8 @@ export function useAction<Input = void>(
     mutationKey,
     mutationFn: (input: Input) => performAction(input),
     onError: (cause) => {
-      if (!(cause instanceof OfflineError)) {
+      // These two are refused before any request, so they are not faults.
+      if (!(cause instanceof OfflineError || cause instanceof FileError)) {
         crashReporter.reportError(cause);
       }
       if (errorDisplay === 'toast') {

@@ -108,6 +108,8 @@ const styles = StyleSheet.create({
   tab: {
     flexGrow: 1,
     flexShrink: 1,
+    // Almost a fifth, so that a long label can still take space on a narrow phone.
+    minWidth: '19%',
     alignItems: 'center',
     gap: SPACING.xxs,
     minHeight: SIZES.control,

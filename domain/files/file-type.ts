@@ -1,24 +1,20 @@
 export interface FileType {
   extension: 'pdf' | 'doc' | 'docx' | 'odt' | 'rtf';
   mimeType: string;
-  /** The Uniform Type Identifier, by which iOS selects the apps that open a file. */
-  uti: string;
 }
 
 const FILE_TYPES: FileType[] = [
-  { extension: 'pdf', mimeType: 'application/pdf', uti: 'com.adobe.pdf' },
-  { extension: 'doc', mimeType: 'application/msword', uti: 'com.microsoft.word.doc' },
+  { extension: 'pdf', mimeType: 'application/pdf' },
+  { extension: 'doc', mimeType: 'application/msword' },
   {
     extension: 'docx',
     mimeType: 'application/vnd.openxmlformats-officedocument.wordprocessingml.document',
-    uti: 'org.openxmlformats.wordprocessingml.document',
   },
   {
     extension: 'odt',
     mimeType: 'application/vnd.oasis.opendocument.text',
-    uti: 'org.oasis-open.opendocument.text',
   },
-  { extension: 'rtf', mimeType: 'application/rtf', uti: 'public.rtf' },
+  { extension: 'rtf', mimeType: 'application/rtf' },
 ];
 
 const MIME_TYPE_ALIASES = new Map([

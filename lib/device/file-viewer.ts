@@ -13,6 +13,7 @@ import {
 } from '@/lib/device/local-directories';
 import { createLocalFileName } from '@/lib/device/local-file-name';
 import { showShareSheet } from '@/lib/device/share-sheet';
+import { NetworkError } from '@/lib/network-error';
 import type { FileViewer } from '@/lib/services';
 
 const FLAG_GRANT_READ_URI_PERMISSION = 1;
@@ -38,10 +39,12 @@ async function downloadFile(file: StoredFile, url: string): Promise<void> {
   const partialFile = new File(getLocalDirectories().partialDownloads, randomUUID());
 
   try {
-    await File.downloadFileAsync(url, partialFile);
+    await File.downloadFileAsync(url, partialFile).catch((cause: unknown) => {
+      throw new NetworkError(`download of storageKey=${file.storageKey} failed`, { cause });
+    });
 
     if (partialFile.size !== file.sizeBytes) {
-      throw new Error(
+      throw new NetworkError(
         `storageKey=${file.storageKey} has sizeBytes=${partialFile.size}, expected ${file.sizeBytes}`,
       );
     }
