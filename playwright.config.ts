@@ -1,16 +1,18 @@
 import { defineConfig } from '@playwright/test';
 
-import { BROWSER_OPTIONS, getLaunchOptions, PREVIEW_SERVER } from './dev/browser/browser-options';
+import { BROWSER_OPTIONS, getLaunchOptions } from './dev/browser/browser-options';
 
 export default defineConfig({
   timeout: 180_000,
   expect: { timeout: 30_000 },
   workers: 2,
   reporter: 'list',
-  webServer: { ...PREVIEW_SERVER, reuseExistingServer: true },
+  webServer: { command: 'npx tsx dev/scripts/serve-preview.ts', url: BROWSER_OPTIONS.baseURL },
   use: { ...BROWSER_OPTIONS, actionTimeout: 30_000, launchOptions: getLaunchOptions() },
   projects: [
     { name: 'browser', testDir: 'tests/browser' },
+    // It pauses the emulator's triggers and fills its database, so it runs last and alone.
+    { name: 'capacity', testDir: 'tests/capacity', dependencies: ['browser'] },
     { name: 'light-en-390', testDir: 'tests/screenshots', use: { deviceScaleFactor: 2 } },
     {
       name: 'dark-id-320',

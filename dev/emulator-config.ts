@@ -7,4 +7,5 @@ export const EMULATOR_PORTS = {
   auth: firebaseConfig.emulators.auth.port,
   firestore: firebaseConfig.emulators.firestore.port,
   functions: firebaseConfig.emulators.functions.port,
+  hub: firebaseConfig.emulators.hub.port,
 };

@@ -3,16 +3,10 @@ import which from 'which';
 
 import { LOOPBACK_HOST } from '@/dev/emulator-config';
 
-const PREVIEW_PORT = 8082;
-
-/** Serves the output of `npm run build:preview`. */
-export const PREVIEW_SERVER = {
-  command: `npx sirv dev/dist --single --etag --quiet --host ${LOOPBACK_HOST} --port ${PREVIEW_PORT}`,
-  url: `http://${LOOPBACK_HOST}:${PREVIEW_PORT}`,
-};
+export const PREVIEW_PORT = 8082;
 
 export const BROWSER_OPTIONS = {
-  baseURL: PREVIEW_SERVER.url,
+  baseURL: `http://${LOOPBACK_HOST}:${PREVIEW_PORT}`,
   viewport: { width: 390, height: 844 },
   isMobile: true,
   hasTouch: true,

@@ -1,5 +1,6 @@
 import { initializeApp } from 'firebase-admin/app';
 import { FieldValue, getFirestore } from 'firebase-admin/firestore';
+import { onCall } from 'firebase-functions/https';
 
 import { createFakePushSender, type RecordedPush } from '@/dev/fakePush';
 import { createFunctions } from '@/functions/src/create-functions';
@@ -21,3 +22,11 @@ export const {
   deleteOrphanedChunks,
   deleteSupervisionRecords,
 } = createFunctions({ pushSender: createFakePushSender(recordPush), pushSecrets: [] });
+
+/** The benchmark's baseline: one read and one write of the supervision with the given id. */
+export const runBareTransaction = onCall<string>(({ data: supervisionId }) =>
+  getFirestore().runTransaction(async (transaction) => {
+    const { ref } = await transaction.get(getFirestore().doc(`supervisions/${supervisionId}`));
+    transaction.update(ref, { lastStudentActivityAt: new Date() });
+  }),
+);

@@ -1,0 +1,3 @@
+import { startPreviewServer } from '@/dev/browser/preview-server';
+
+startPreviewServer();
