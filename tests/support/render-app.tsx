@@ -24,6 +24,10 @@ import { getRecord } from '@/tests/support/records';
 
 configure({ asyncUtilTimeout: 20_000 });
 
+// Loading every route first keeps Babel's work on a cold cache outside the tests' timeouts.
+const routeContext = getMockContext('./app');
+routeContext.keys().forEach((key) => routeContext(key));
+
 // The idle timer of a listener must not keep Jest running.
 timeoutManager.setTimeoutProvider({
   setTimeout: (callback, delayMs) => setTimeout(callback, delayMs).unref(),
@@ -85,6 +89,6 @@ export async function renderApp({ user = null, url = '/', isOnline = true, servi
     ...services,
   };
 
-  render(<AppRoot services={allServices} context={getMockContext('./app')} location={url} />);
+  render(<AppRoot services={allServices} context={routeContext} location={url} />);
   return allServices;
 }

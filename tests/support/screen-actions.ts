@@ -2,8 +2,10 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 
 /** Waits for an enabled control and presses it. `name` also matches any text inside it. */
 export async function pressControl(role, name) {
-  const control = await screen.findByRole(role, { name, disabled: false });
-  await act(async () => fireEvent.press(control));
+  const options = { name, disabled: false };
+  await screen.findByRole(role, options);
+  // The control can remount while the promise settles, so it is looked up again.
+  await act(async () => fireEvent.press(screen.getByRole(role, options)));
 }
 
 export function pressButton(name) {
