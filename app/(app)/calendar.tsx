@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 
 import { MonthView } from '@/components/calendar/month-view';
 import { SupervisionRoute } from '@/components/supervisions/supervision-route';
-import { useCounterpartName } from '@/hooks/meetings/use-counterpart-name';
+import { useCounterpartName } from '@/hooks/supervisions/use-counterpart-name';
 import { useNow } from '@/hooks/use-now';
 import { parseDayKey } from '@/lib/calendar/day-key';
 

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { AgendaRow } from '@/components/calendar/agenda-row';
 import type { Chapter } from '@/domain/chapters/chapter';
-import { useCounterpartName } from '@/hooks/meetings/use-counterpart-name';
+import { useCounterpartName } from '@/hooks/supervisions/use-counterpart-name';
 import { joinMetadata } from '@/lib/format-text';
 
 interface DeadlineAgendaRowProps {

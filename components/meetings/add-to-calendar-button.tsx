@@ -6,7 +6,7 @@ import { Button } from '@/components/ui/button';
 import { Notice } from '@/components/ui/notice';
 import { useServices } from '@/contexts/services-context';
 import type { Meeting } from '@/domain/meetings/meeting';
-import { useCounterpartName } from '@/hooks/meetings/use-counterpart-name';
+import { useCounterpartName } from '@/hooks/supervisions/use-counterpart-name';
 import { useAction } from '@/hooks/use-action';
 import { signalSuccess } from '@/lib/feedback';
 

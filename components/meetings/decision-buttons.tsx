@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/button';
 import { Row } from '@/components/ui/flex';
 import type { Meeting } from '@/domain/meetings/meeting';
-import { useCounterpartName } from '@/hooks/meetings/use-counterpart-name';
+import { useCounterpartName } from '@/hooks/supervisions/use-counterpart-name';
 import { useAction } from '@/hooks/use-action';
 import { useCommand } from '@/hooks/use-command';
 import { signalSuccess } from '@/lib/feedback';

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import { AgendaRow } from '@/components/calendar/agenda-row';
 import type { MeetingRowProps } from '@/components/meetings/meeting-card';
-import { useCounterpartName } from '@/hooks/meetings/use-counterpart-name';
 import { useMeetingFormat } from '@/hooks/meetings/use-meeting-format';
+import { useCounterpartName } from '@/hooks/supervisions/use-counterpart-name';
 import type { MeetingEntryType } from '@/lib/calendar/calendar-entries';
 import { joinMetadata } from '@/lib/format-text';
 import { openMeeting } from '@/lib/meetings/meeting-navigation';

@@ -6,7 +6,7 @@ import { Column } from '@/components/ui/flex';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import type { Meeting } from '@/domain/meetings/meeting';
-import { useCounterpartName } from '@/hooks/meetings/use-counterpart-name';
+import { useCounterpartName } from '@/hooks/supervisions/use-counterpart-name';
 import { openMeeting } from '@/lib/meetings/meeting-navigation';
 
 export interface MeetingRowProps {

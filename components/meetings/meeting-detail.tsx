@@ -22,7 +22,7 @@ import {
   isMeetingUpcoming,
 } from '@/domain/meetings/meeting-transitions';
 import type { Supervision } from '@/domain/supervisions/supervision';
-import { useCounterpartName } from '@/hooks/meetings/use-counterpart-name';
+import { useCounterpartName } from '@/hooks/supervisions/use-counterpart-name';
 import { useNow } from '@/hooks/use-now';
 import { getDisplayStatus } from '@/lib/meetings/display-status';
 

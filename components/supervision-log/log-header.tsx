@@ -5,8 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { DetailHeader } from '@/components/ui/header';
 import { IconAction } from '@/components/ui/icon-action';
 import type { Supervision } from '@/domain/supervisions/supervision';
-import { useCounterpartName } from '@/hooks/meetings/use-counterpart-name';
 import { useCanEditLog } from '@/hooks/supervision-log/use-can-edit-log';
+import { useCounterpartName } from '@/hooks/supervisions/use-counterpart-name';
 
 export function LogHeader({ supervision }: { supervision: Supervision }): ReactNode {
   const { t } = useTranslation();

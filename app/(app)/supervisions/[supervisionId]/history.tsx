@@ -9,7 +9,7 @@ import { FilterTabs } from '@/components/ui/filter-tabs';
 import { DetailHeader } from '@/components/ui/header';
 import { Screen } from '@/components/ui/screen';
 import { SPACING } from '@/constants/theme';
-import { useCounterpartName } from '@/hooks/meetings/use-counterpart-name';
+import { useCounterpartName } from '@/hooks/supervisions/use-counterpart-name';
 import type { HistoryFilter } from '@/lib/history/history-queries';
 
 const FILTERS: HistoryFilter[] = ['all', 'meeting', 'draft', 'note', 'status'];

@@ -6,7 +6,7 @@ import { MeetingTabs } from '@/components/meetings/meeting-tabs';
 import { SupervisionRoute } from '@/components/supervisions/supervision-route';
 import { DetailHeader } from '@/components/ui/header';
 import { Screen } from '@/components/ui/screen';
-import { useCounterpartName } from '@/hooks/meetings/use-counterpart-name';
+import { useCounterpartName } from '@/hooks/supervisions/use-counterpart-name';
 
 function MeetingsHeader({ supervisionId }: { supervisionId: string }): ReactNode {
   const { t } = useTranslation();
