@@ -3,6 +3,7 @@ import type {
   CommandResult,
   ParsedInput,
 } from '@/domain/commands/command-definitions';
+import type { CommandError } from '@/domain/commands/command-error';
 import { accountHandlers } from '@/functions/src/accounts/account-handlers';
 import { chapterHandlers } from '@/functions/src/chapters/chapter-handlers';
 import type { CommandContext } from '@/functions/src/commands/command-context';
@@ -15,11 +16,12 @@ import { reviewHandlers } from '@/functions/src/reviews/review-handlers';
 import { logHandlers } from '@/functions/src/supervision-log/log-handlers';
 import { supervisionHandlers } from '@/functions/src/supervisions/supervision-handlers';
 
+/** A thrown CommandError rolls the handler's writes back; a returned one commits them. */
 type CommandHandlers = {
   [Name in CommandName]: (
     context: CommandContext,
     input: ParsedInput<Name>,
-  ) => Promise<CommandResult<Name>>;
+  ) => Promise<CommandResult<Name> | CommandError>;
 };
 
 export const commandHandlers: CommandHandlers = {

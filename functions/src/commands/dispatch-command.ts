@@ -1,4 +1,5 @@
 import type { CommandName } from '@/domain/commands/command-definitions';
+import { CommandError } from '@/domain/commands/command-error';
 import { DAY_MS } from '@/domain/time';
 import { completeAccountDeletion } from '@/functions/src/accounts/delete-account';
 import type { Caller, CommandContext } from '@/functions/src/commands/command-context';
@@ -6,7 +7,6 @@ import { commandHandlers } from '@/functions/src/commands/command-handlers';
 import { parseRequest, type ParsedRequest } from '@/functions/src/commands/parse-request';
 import { getTypedCollection } from '@/functions/src/database/collections';
 import { runRecordTransaction } from '@/functions/src/database/record-transaction';
-import { recordFailedRedemption } from '@/functions/src/invites/redemption-rate-limit';
 
 const COMMAND_RESULT_TTL_MS = 7 * DAY_MS;
 
@@ -17,16 +17,12 @@ interface StoredCommandResult {
   expiresAt: number;
 }
 
-/** Work that cannot join a command's transaction, but must finish before the command returns. */
-interface CommandHooks {
-  /** Also runs when an idempotency key is reused, so that a retry completes it. */
-  afterCommit?: (uid: string) => Promise<void>;
-  afterRollback?: (error: unknown, uid: string, now: number) => Promise<void>;
-}
-
-const commandHooks: Partial<Record<CommandName, CommandHooks>> = {
-  redeemInviteCode: { afterRollback: recordFailedRedemption },
-  deleteAccount: { afterCommit: completeAccountDeletion },
+/**
+ * Work that cannot join a command's transaction, but must finish before the command returns. It
+ * also runs when an idempotency key is reused, so that a retry completes it.
+ */
+const afterCommitHooks: Partial<Record<CommandName, (uid: string) => Promise<void>>> = {
+  deleteAccount: completeAccountDeletion,
 };
 
 async function runHandlerOnce<Name extends CommandName>(
@@ -42,6 +38,9 @@ async function runHandlerOnce<Name extends CommandName>(
   }
 
   const result = (await commandHandlers[commandName](context, input)) ?? null;
+  if (result instanceof CommandError) {
+    return result;
+  }
 
   context.transaction.setRecord(commandResults, {
     id,
@@ -58,15 +57,14 @@ export async function dispatchCommand(
   now: number,
 ): Promise<unknown> {
   const request = parseRequest(data);
-  const { afterCommit, afterRollback } = commandHooks[request.commandName] ?? {};
 
   const result = await runRecordTransaction((transaction) =>
     runHandlerOnce({ transaction, caller, actorId: caller.uid, now }, request),
-  ).catch(async (error: unknown) => {
-    await afterRollback?.(error, caller.uid, now);
-    throw error;
-  });
+  );
+  if (result instanceof CommandError) {
+    throw result;
+  }
 
-  await afterCommit?.(caller.uid);
+  await afterCommitHooks[request.commandName]?.(caller.uid);
   return result;
 }

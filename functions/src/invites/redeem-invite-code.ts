@@ -11,35 +11,44 @@ import {
 import { loadCurrentUser } from '@/functions/src/commands/authorization';
 import type { CommandContext } from '@/functions/src/commands/command-context';
 import { getCollection } from '@/functions/src/database/collections';
-import { assertRedemptionAllowed } from '@/functions/src/invites/redemption-rate-limit';
+import {
+  assertBelowRateLimit,
+  loadRecentFailures,
+  recordFailedRedemption,
+} from '@/functions/src/invites/redemption-rate-limit';
 import { assertLinkAllowed } from '@/functions/src/supervisions/linking-limits';
 import { recordSupervisionChange } from '@/functions/src/supervisions/record-supervision-change';
 
-async function loadInvitingLecturer(
+/** Returns null if `code` is unknown, used or expired. */
+async function findInvitingLecturer(
   { transaction, now }: CommandContext,
   code: string,
-): Promise<User> {
+): Promise<User | null> {
   const invite =
     code.length === INVITE_CODE_LENGTH
       ? await transaction.getRecord(getCollection('inviteCodes'), code)
       : null;
-  const lecturer =
-    invite && (await transaction.getRecord(getCollection('users'), invite.lecturerId));
 
-  if (!lecturer || !isInvitePending(invite, now)) {
-    throw new CommandError('invalid_invite_code', `code=${code} is unknown, used or expired`);
-  }
-
-  return lecturer;
+  return invite && isInvitePending(invite, now)
+    ? transaction.getRecord(getCollection('users'), invite.lecturerId)
+    : null;
 }
 
 export async function redeemInviteCode(
   context: CommandContext,
   { code, thesisTitle }: ParsedInput<'redeemInviteCode'>,
-): Promise<CommandResult<'redeemInviteCode'>> {
+): Promise<CommandResult<'redeemInviteCode'> | CommandError> {
   const student = await loadCurrentUser(context, 'student');
-  await assertRedemptionAllowed(context);
-  const lecturer = await loadInvitingLecturer(context, code);
+  const recentFailures = await loadRecentFailures(context);
+  assertBelowRateLimit(student.id, recentFailures.length);
+
+  const lecturer = await findInvitingLecturer(context, code);
+  if (!lecturer) {
+    recordFailedRedemption(context, recentFailures);
+    // A thrown error would roll the recorded failure back.
+    return new CommandError('invalid_invite_code', `code=${code} is unknown, used or expired`);
+  }
+
   await assertLinkAllowed(context.transaction, student.id, lecturer.id);
 
   const supervision: Supervision = {

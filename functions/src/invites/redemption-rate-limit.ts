@@ -1,5 +1,3 @@
-import { randomUUID } from 'node:crypto';
-
 import type { CollectionReference } from 'firebase-admin/firestore';
 
 import { CommandError } from '@/domain/commands/command-error';
@@ -9,42 +7,44 @@ import { getTypedCollection } from '@/functions/src/database/collections';
 
 const MAX_FAILURES_PER_HOUR = 10;
 
-interface FailedRedemption {
+interface RedemptionFailure {
+  at: number;
+}
+
+/** One document per account, so that its lock serializes the account's concurrent attempts. */
+interface FailedRedemptions {
+  /** The account's uid. */
   id: string;
-  userId: string;
+  failures: RedemptionFailure[];
   expiresAt: number;
 }
 
-function getFailedRedemptions(): CollectionReference<FailedRedemption> {
+function getFailedRedemptions(): CollectionReference<FailedRedemptions> {
   return getTypedCollection('failedRedemptions');
 }
 
-export async function recordFailedRedemption(
-  error: unknown,
-  userId: string,
-  now: number,
-): Promise<void> {
-  const isInvalidCode = error instanceof CommandError && error.reason === 'invalid_invite_code';
-  if (!isInvalidCode) {
-    return;
-  }
-
-  const id = randomUUID();
-  await getFailedRedemptions()
-    .doc(id)
-    .set({ id, userId, expiresAt: now + HOUR_MS });
+/** Returns the caller's failures of the last hour. */
+export async function loadRecentFailures(context: CommandContext): Promise<RedemptionFailure[]> {
+  const record = await context.transaction.getRecord(getFailedRedemptions(), context.actorId);
+  return record?.failures.filter(({ at }) => context.now < at + HOUR_MS) ?? [];
 }
 
-export async function assertRedemptionAllowed(context: CommandContext): Promise<void> {
-  const failures = await context.transaction.listRecords(
-    getFailedRedemptions().where('userId', '==', context.actorId),
-  );
-
-  const failureCount = failures.filter((failure) => context.now < failure.expiresAt).length;
+export function assertBelowRateLimit(uid: string, failureCount: number): void {
   if (failureCount >= MAX_FAILURES_PER_HOUR) {
     throw new CommandError(
       'rate_limited',
-      `uid=${context.actorId} has failureCount=${failureCount} in the last hour`,
+      `uid=${uid} has failureCount=${failureCount} in the last hour`,
     );
   }
+}
+
+export function recordFailedRedemption(
+  { transaction, actorId, now }: CommandContext,
+  recentFailures: RedemptionFailure[],
+): void {
+  transaction.setRecord(getFailedRedemptions(), {
+    id: actorId,
+    failures: [...recentFailures, { at: now }],
+    expiresAt: now + HOUR_MS,
+  });
 }

@@ -12,8 +12,14 @@ async function createInviteFixture() {
   return { student, lecturer, code };
 }
 
-function redeemCode({ student, code, thesisTitle = 'Rice leaf disease', now = NOW }) {
-  return runCommandAs(student, 'redeemInviteCode', { code, thesisTitle }, { now });
+function redeemCode({
+  student,
+  code,
+  thesisTitle = 'Rice leaf disease',
+  now = NOW,
+  idempotencyKey,
+}) {
+  return runCommandAs(student, 'redeemInviteCode', { code, thesisTitle }, { now, idempotencyKey });
 }
 
 async function redeemUnknownCodes(student, attemptCount) {
@@ -65,6 +71,13 @@ it.each(['', '/', 'K7M', 'K7M4QX9'])('rejects code=%j', async (code) => {
   const student = await createStudent();
 
   await expect(redeemCode({ student, code })).rejects.toMatchObject(INVALID_CODE_ERROR);
+});
+
+it('rejects an unknown code again when its idempotency key is reused', async () => {
+  const request = { student: await createStudent(), code: '000000', idempotencyKey: 'key-1' };
+  await Promise.allSettled([redeemCode(request)]);
+
+  await expect(redeemCode(request)).rejects.toMatchObject(INVALID_CODE_ERROR);
 });
 
 it('accepts a code in the last millisecond of its 7 days', async () => {
@@ -127,6 +140,19 @@ describe('the rate limit', () => {
     const result = redeemCode({ ...fixture, now: NOW + HOUR_MS - 1 });
 
     await expect(result).rejects.toMatchObject({ reason: 'rate_limited' });
+  });
+
+  it('checks only one of two concurrent codes after 9 failures', async () => {
+    const student = await createStudent();
+    await redeemUnknownCodes(student, 9);
+
+    const reasons = await Promise.all(
+      ['000000', '111111'].map((code) =>
+        redeemCode({ student, code }).catch(({ reason }) => reason),
+      ),
+    );
+
+    expect(reasons.sort()).toEqual(['invalid_invite_code', 'rate_limited']);
   });
 
   it('ends an hour after the failures', async () => {
