@@ -17,6 +17,7 @@ const DEGREE_FIELDS = [
 const DEGREES = `[smb][. ]*(?:${DEGREE_FIELDS})|ph[. ]*d|ll[. ]*m|a[. ]*md|lc`;
 
 const LEADING_TITLES_PATTERN = new RegExp(`^(?:(?:${TITLES})[. ,]+)+`, 'i');
+const BALINESE_GENDER_PREFIX_PATTERN = /^(?:i|ni) /i;
 const DEGREE_PATTERN = new RegExp(` (?:${DEGREES})(?=[. ]|$)`, 'gi');
 
 // Only dots or capitals distinguish M.A., M.Ak., M.Eng. and the like from these names.
@@ -24,6 +25,10 @@ const DEGREE_HOMOGRAPHS = ['Ma', 'Mak', 'Meng', 'Seng', 'Beng'];
 
 export function removeTitles(name: string): string {
   return name.replace(LEADING_TITLES_PATTERN, '');
+}
+
+export function removeGenderPrefix(name: string): string {
+  return name.replace(BALINESE_GENDER_PREFIX_PATTERN, '');
 }
 
 /** Removes everything from the first comma or the first known degree. */

@@ -1,14 +1,16 @@
-import { removeDegrees, removeTitles } from '@/domain/accounts/name-affixes';
+import { removeDegrees, removeGenderPrefix, removeTitles } from '@/domain/accounts/name-affixes';
 
 // A word keeps its final dot, which marks an abbreviation, and its comma, which precedes degrees.
 const WORD_PATTERN = /\p{L}[\p{L}\p{M}'’-]*\.?,?|,/gu;
 
-// An initial (`M`), an abbreviation (`Muh.`) or a Balinese gender marker (`I`, `Ni`).
-const NAME_PREFIX_PATTERN = /^[a-z]$|\.$|^ni$/i;
+// A word with a final dot, an initial, or a short form of Muhammad that is typed without its dot.
+const ABBREVIATION_PATTERN = /\.$|^(?:[a-z]|muh|moh|moch|mhd)$/i;
 
 function getNameWords(fullName: string): string[] {
   const normalizedName = fullName.normalize().match(WORD_PATTERN)?.join(' ') ?? '';
-  return removeDegrees(removeTitles(normalizedName)).split(' ').filter(Boolean);
+  const nameWithoutAffixes = removeGenderPrefix(removeDegrees(removeTitles(normalizedName)));
+
+  return nameWithoutAffixes.split(' ').filter(Boolean);
 }
 
 function getFirstCodePoint(text: string = ''): string {
@@ -24,5 +26,5 @@ export function getInitials(fullName: string): string {
 /** Returns the first name that is written in full. */
 export function getGivenName(fullName: string): string {
   const words = getNameWords(fullName);
-  return words.find((word) => !NAME_PREFIX_PATTERN.test(word)) ?? words.at(-1) ?? fullName.trim();
+  return words.find((word) => !ABBREVIATION_PATTERN.test(word)) ?? words.at(-1) ?? fullName.trim();
 }
