@@ -3,6 +3,7 @@ import { randomUUID } from 'expo-crypto';
 import { getCalendars } from 'expo-localization';
 import { doc, getDocFromServer } from 'firebase/firestore';
 
+import { normalizeTimeZone } from '@/lib/accounts/normalize-time-zone';
 import { sendCommand } from '@/lib/commands/send-command';
 import type { Services } from '@/lib/services';
 
@@ -16,7 +17,7 @@ const SYNC_OPTIONS = { staleTime: 0, retry: 2 };
 const COMMAND_NAMES = { timeZone: 'updateProfile', pushId: 'registerPushId' } as const;
 
 export function getDeviceTimeZone(): string {
-  return getCalendars()[0]?.timeZone ?? 'UTC';
+  return normalizeTimeZone(getCalendars()[0]?.timeZone ?? 'UTC');
 }
 
 async function syncProfileField(
