@@ -46,6 +46,24 @@ describe('register', () => {
     expect(await createPushService(connectivity).register()).toBeNull();
   });
 
+  it('returns a token that the phone emits after the token request has failed', async () => {
+    Notifications.getDevicePushTokenAsync.mockRejectedValue(new Error('SERVICE_NOT_AVAILABLE'));
+    const pushService = createPushService(connectivity);
+    await pushService.register();
+
+    notificationEmitter.emit('token', { data: 'emitted-token' });
+
+    expect(await pushService.register()).toBe('emitted-token');
+  });
+
+  it('does not request a permission that is already granted', async () => {
+    Notifications.getPermissionsAsync.mockResolvedValue({ status: 'granted' });
+
+    await createPushService(connectivity).register();
+
+    expect(Notifications.requestPermissionsAsync).not.toHaveBeenCalled();
+  });
+
   if (Platform.OS === 'android') {
     it('creates the channel before it requests permission', async () => {
       await createPushService(connectivity).register();

@@ -19,6 +19,11 @@ async function requestPermission(): Promise<boolean> {
     });
   }
 
+  // On Android a request pauses the activity even if the permission is already granted.
+  if ((await Notifications.getPermissionsAsync()).status === 'granted') {
+    return true;
+  }
+
   const { status } = await Notifications.requestPermissionsAsync();
   return status === 'granted';
 }

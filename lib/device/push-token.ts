@@ -1,4 +1,8 @@
-import { getDevicePushTokenAsync, unregisterForNotificationsAsync } from 'expo-notifications';
+import {
+  addPushTokenListener,
+  getDevicePushTokenAsync,
+  unregisterForNotificationsAsync,
+} from 'expo-notifications';
 
 import type { Connectivity } from '@/lib/services';
 import { loadValue, saveValue } from '@/lib/storage/versioned-storage';
@@ -24,6 +28,7 @@ async function runPendingInvalidation(): Promise<void> {
 
 export function createPushTokenManager(connectivity: Connectivity): PushTokenManager {
   let lastAttempt = Promise.resolve();
+  let emittedToken: string | null = null;
 
   function scheduleInvalidation(): void {
     lastAttempt = lastAttempt.then(runPendingInvalidation);
@@ -33,6 +38,10 @@ export function createPushTokenManager(connectivity: Connectivity): PushTokenMan
     if (isOnline) {
       scheduleInvalidation();
     }
+  });
+
+  addPushTokenListener((token) => {
+    emittedToken = token.data;
   });
 
   return {
@@ -45,12 +54,14 @@ export function createPushTokenManager(connectivity: Connectivity): PushTokenMan
         const token = await getDevicePushTokenAsync();
         return token.data;
       } catch {
-        // Android has no token without the network, Play services or google-services.json.
-        return null;
+        // Android has no token without the network, Play services or google-services.json. After
+        // one failure the call rejects until a restart, and only the listener gets a later token.
+        return emittedToken;
       }
     },
 
     async invalidateToken() {
+      emittedToken = null;
       await saveValue(PENDING_INVALIDATION_KEY, true);
       scheduleInvalidation();
     },

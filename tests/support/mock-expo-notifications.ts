@@ -11,6 +11,7 @@ export const notificationsModule = {
   AndroidImportance: { HIGH: 6 },
   addNotificationReceivedListener: (listener) => addListener('notification', listener),
   addNotificationResponseReceivedListener: (listener) => addListener('response', listener),
+  addPushTokenListener: (listener) => addListener('token', listener),
   dismissAllNotificationsAsync: jest.fn(),
   getDevicePushTokenAsync: jest.fn(),
   getLastNotificationResponse: jest.fn(),
@@ -25,6 +26,7 @@ export function resetNotificationsModule() {
   notificationEmitter.removeAllListeners();
   Object.values(notificationsModule).forEach((member) => member.mockReset?.());
 
+  notificationsModule.getPermissionsAsync.mockResolvedValue({ status: 'undetermined' });
   notificationsModule.requestPermissionsAsync.mockResolvedValue({ status: 'granted' });
   notificationsModule.getDevicePushTokenAsync.mockResolvedValue({ data: 'device-token' });
 }
