@@ -6,7 +6,7 @@ import { CopyChaptersField } from '@/components/supervisions/copy-chapters-field
 import { InviteCodeField } from '@/components/supervisions/invite-code-field';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
-import { ErrorNotice } from '@/components/ui/notice';
+import { ErrorNotice, Notice } from '@/components/ui/notice';
 import { TextField } from '@/components/ui/text-field';
 import { CommandError } from '@/domain/commands/command-error';
 import { encodeFieldError } from '@/domain/field-error';
@@ -23,7 +23,10 @@ interface LinkFormProps {
 export function LinkForm({ form, chapterTitles = [], onLinked }: LinkFormProps): ReactNode {
   const { t } = useTranslation();
   const { control, handleSubmit, setError } = form;
-  const { runAction, isPending, error, errorMessage } = useLinkSupervision(chapterTitles, onLinked);
+  const { runAction, isPending, error, errorMessage, hasChapterCopyFailed } = useLinkSupervision(
+    chapterTitles,
+    onLinked,
+  );
   const isCodeRejected = error instanceof CommandError && error.reason === 'invalid_invite_code';
 
   useEffect(() => {
@@ -34,22 +37,32 @@ export function LinkForm({ form, chapterTitles = [], onLinked }: LinkFormProps):
 
   return (
     <Card variant="form" gap="lg">
-      <InviteCodeField form={form} />
-      <TextField
-        control={control}
-        name="thesisTitle"
-        label={t('supervisions.thesisTitle')}
-        hint={t('supervisions.link.titleHint')}
-        multiline
-        returnKeyType="done"
-        submitBehavior="blurAndSubmit"
-      />
+      {hasChapterCopyFailed ? (
+        <Notice
+          variant="success"
+          icon="checkmark-circle"
+          message={t('supervisions.link.chaptersNotCopied')}
+        />
+      ) : (
+        <>
+          <InviteCodeField form={form} />
+          <TextField
+            control={control}
+            name="thesisTitle"
+            label={t('supervisions.thesisTitle')}
+            hint={t('supervisions.link.titleHint')}
+            multiline
+            returnKeyType="done"
+            submitBehavior="blurAndSubmit"
+          />
+        </>
+      )}
       {chapterTitles.length > 0 && (
         <CopyChaptersField control={control} chapterTitles={chapterTitles} />
       )}
       {!isCodeRejected && <ErrorNotice message={errorMessage} />}
       <Button
-        label={t('supervisions.link.submit')}
+        label={hasChapterCopyFailed ? t('auth.continue') : t('supervisions.link.submit')}
         isBusy={isPending}
         onPress={handleSubmit(runAction)}
       />

@@ -1,4 +1,4 @@
-import { useRef } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useSelectedSupervision } from '@/hooks/supervisions/use-supervisions';
@@ -7,27 +7,35 @@ import { useCommand } from '@/hooks/use-command';
 import { signalSuccess } from '@/lib/feedback';
 import type { LinkFormValues } from '@/lib/supervisions/link-form-schema';
 
+interface LinkAction extends Action<LinkFormValues> {
+  /** The supervision exists, so a retry only adds the chapters. */
+  hasChapterCopyFailed: boolean;
+}
+
 /** Redeems the code, selects the new supervision and, if asked to, adds `chapterTitles` to it. */
-export function useLinkSupervision(
-  chapterTitles: string[],
-  onLinked?: () => void,
-): Action<LinkFormValues> {
+export function useLinkSupervision(chapterTitles: string[], onLinked?: () => void): LinkAction {
   const { t } = useTranslation();
   const redeemInviteCode = useCommand('redeemInviteCode');
   const createChapters = useCommand('createChapters');
   const { setSelectedId } = useSelectedSupervision();
   // A code works once, so a retry after createChapters has failed must not redeem it again.
-  const redemptionsByCode = useRef(new Map<string, { supervisionId: string }>());
+  const [retrySupervisionId, setRetrySupervisionId] = useState<string | null>(null);
 
-  return useAction(
+  async function copyChapters(supervisionId: string): Promise<void> {
+    await createChapters({ supervisionId, chapterTitles }).catch((error: unknown) => {
+      setRetrySupervisionId(supervisionId);
+      throw error;
+    });
+  }
+
+  const action = useAction(
     async ({ code, thesisTitle, shouldCopyChapters }: LinkFormValues) => {
-      const { supervisionId } =
-        redemptionsByCode.current.get(code) ?? (await redeemInviteCode({ code, thesisTitle }));
-      redemptionsByCode.current.set(code, { supervisionId });
+      const supervisionId =
+        retrySupervisionId ?? (await redeemInviteCode({ code, thesisTitle })).supervisionId;
       setSelectedId(supervisionId);
 
       if (shouldCopyChapters && chapterTitles.length > 0) {
-        await createChapters({ supervisionId, chapterTitles });
+        await copyChapters(supervisionId);
       }
 
       signalSuccess();
@@ -41,4 +49,6 @@ export function useLinkSupervision(
       },
     },
   );
+
+  return { ...action, hasChapterCopyFailed: retrySupervisionId !== null };
 }

@@ -1,12 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
-import { useCurrentUser } from '@/contexts/session-context';
-import {
-  getCounterpartId,
-  getMemberName,
-  type Supervision,
-  type SupervisionStatus,
-} from '@/domain/supervisions/supervision';
+import type { Supervision, SupervisionStatus } from '@/domain/supervisions/supervision';
+import { useCounterpartName } from '@/hooks/supervisions/use-counterpart-name';
 import { useAction, type Action } from '@/hooks/use-action';
 import { useCommand } from '@/hooks/use-command';
 import { useConfirmation } from '@/hooks/use-confirmation';
@@ -16,10 +11,9 @@ import { signalSuccess } from '@/lib/feedback';
 /** Completes, archives or reactivates `supervision` after a confirmation. */
 export function useSetSupervisionStatus(supervision: Supervision): Action<SupervisionStatus> {
   const { t } = useTranslation();
-  const currentUser = useCurrentUser();
   const requestConfirmation = useConfirmation();
   const setSupervisionStatus = useCommand('setSupervisionStatus');
-  const name = getMemberName(supervision, getCounterpartId(supervision, currentUser.id));
+  const name = useCounterpartName(supervision.id);
   const hasDeletedMember = supervision.deletedMemberIds.length > 0;
 
   return useAction(

@@ -25,6 +25,7 @@ export const supervisions = {
     },
     titleHint: 'You can change the title later.',
     copyChapters: 'Use the same chapter names',
+    chaptersNotCopied: "You've joined. The chapter names haven't been added yet.",
     submit: 'Join supervision',
     offlineBanner: "You're offline. Joining needs a connection.",
     sameLecturer: 'This lecturer already supervises you. Use a code from a different lecturer.',

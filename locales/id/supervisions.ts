@@ -28,6 +28,7 @@ export const supervisions: IndonesianTranslations<typeof english> = {
     },
     titleHint: 'Judul dapat diubah nanti.',
     copyChapters: 'Pakai nama bab yang sama',
+    chaptersNotCopied: 'Anda sudah bergabung. Nama bab belum ditambahkan.',
     submit: 'Gabung bimbingan',
     offlineBanner: 'Anda sedang offline. Perlu koneksi untuk bergabung.',
     sameLecturer: 'Dosen ini sudah membimbing Anda. Gunakan kode dari dosen lain.',

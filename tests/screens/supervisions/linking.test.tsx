@@ -9,6 +9,7 @@ import {
 import { runCommandAs } from '@/dev/backend/test-user';
 import { listRecords } from '@/tests/support/records';
 import { renderApp } from '@/tests/support/render-app';
+import { failNextRequest } from '@/tests/support/request-faults';
 import { fillField, pressButton, pressControl } from '@/tests/support/screen-actions';
 
 async function createInviteCode(lecturer) {
@@ -91,6 +92,31 @@ describe('a second supervisor', () => {
     await pressButton('Join supervision');
 
     expect(await screen.findByText('Add your first chapter')).toBeOnTheScreen();
+  });
+
+  describe('after the chapter copy has failed', () => {
+    async function linkWithFailedChapterCopy() {
+      const { student } = await createChapterFixture();
+      await enterSecondCode(student, await createLecturer({ fullName: 'Budi Santoso' }));
+      failNextRequest(/createChapters/);
+      await pressButton('Join supervision');
+      await screen.findByText("You've joined. The chapter names haven't been added yet.");
+    }
+
+    it('adds the chapters on a retry without redeeming the code again', async () => {
+      await linkWithFailedChapterCopy();
+
+      await pressButton('Continue');
+
+      await screen.findByText('Budi Santoso');
+      expect(await screen.findByRole('button', { name: 'Research Method' })).toBeOnTheScreen();
+    });
+
+    it('removes the title field, which a retry would not save', async () => {
+      await linkWithFailedChapterCopy();
+
+      expect(screen.queryByLabelText('Thesis title')).not.toBeOnTheScreen();
+    });
   });
 
   it('explains the limit when another supervision has started meanwhile', async () => {
