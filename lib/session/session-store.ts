@@ -76,10 +76,13 @@ export class SessionStore {
 
   private async signOutAccount(uid: string): Promise<void> {
     this.startAuthSignOut();
-    await this.replaceSession(null);
 
-    // A screen can save its text as it closes, so this follows the end of the session.
-    await deleteKeys(await listKeys(getUnsentKey(uid)));
+    try {
+      await this.replaceSession(null);
+    } finally {
+      // A screen can save its text as it closes, so this follows the end of the session.
+      await deleteKeys(await listKeys(getUnsentKey(uid)));
+    }
   }
 
   /**

@@ -4,11 +4,10 @@ import { createDraftFixture, uploadDraft } from '@/dev/backend/chapter-fixture';
 import { createStudent, createSupervisionFixture } from '@/dev/backend/supervision-fixture';
 import { runCommandAs } from '@/dev/backend/test-user';
 import { DAY_MS } from '@/domain/time';
-import { NetworkError } from '@/lib/network-error';
 import { submitAccountDeletion, submitSignIn } from '@/tests/support/account-actions';
-import { spyOnCommands } from '@/tests/support/command-spy';
 import { getRecord } from '@/tests/support/records';
 import { killApp, renderApp } from '@/tests/support/render-app';
+import { failNextRequest } from '@/tests/support/request-faults';
 import { pressButton } from '@/tests/support/screen-actions';
 
 async function deleteAccount(user) {
@@ -37,10 +36,9 @@ it('refuses the sign-in of a deleted account', async () => {
 });
 
 it('goes from its progress to Sign in when the response is lost after the profile is deleted', async () => {
-  spyOnCommands('deleteAccount').mockImplementation(async (sendRequest) => {
+  failNextRequest(/deleteAccount/, async (sendRequest) => {
     await sendRequest();
     await screen.findByRole('progressbar', { name: 'Deleting your account…' });
-    throw new NetworkError();
   });
 
   await deleteAccount(await createStudent());

@@ -2,7 +2,6 @@ import { screen, waitFor } from '@testing-library/react-native';
 
 import { createStudent } from '@/dev/backend/supervision-fixture';
 import { createAuthAccount } from '@/dev/backend/test-user';
-import { NetworkError } from '@/lib/network-error';
 import { ACCOUNT_KEY } from '@/lib/storage/storage-keys';
 import { saveValue } from '@/lib/storage/versioned-storage';
 import {
@@ -10,9 +9,9 @@ import {
   submitRegistration,
   submitSignIn,
 } from '@/tests/support/account-actions';
-import { spyOnCommands } from '@/tests/support/command-spy';
 import { getRecord, listRecords } from '@/tests/support/records';
 import { renderApp } from '@/tests/support/render-app';
+import { failNextRequest } from '@/tests/support/request-faults';
 import { pressButton } from '@/tests/support/screen-actions';
 import { waitUntil } from '@/tests/support/wait-until';
 
@@ -36,12 +35,13 @@ it('explains that an e-mail already has an account', async () => {
 });
 
 it('stays on the busy form between creating the account and its profile', async () => {
-  const createProfile = spyOnCommands('createProfile').mockReturnValue(new Promise(() => {}));
+  const stallRequest = jest.fn(() => new Promise(() => {}));
+  failNextRequest(/createProfile/, stallRequest);
   await renderApp();
 
   await submitRegistration();
 
-  await waitFor(() => expect(createProfile).toHaveBeenCalled());
+  await waitFor(() => expect(stallRequest).toHaveBeenCalled());
   // Sign in leaves the stack when the server reports that there is no profile.
   await waitFor(() =>
     expect(
@@ -52,7 +52,7 @@ it('stays on the busy form between creating the account and its profile', async 
 });
 
 it('completes with the typed values when a failed profile step is retried', async () => {
-  spyOnCommands('createProfile').mockRejectedValueOnce(new NetworkError());
+  failNextRequest(/createProfile/);
   await renderApp();
   const email = await submitRegistration({ fullName: 'Yohanes' });
   await screen.findByText(/The server didn't answer/);

@@ -12,9 +12,9 @@ import {
   submitSignIn,
   waitForProfileField,
 } from '@/tests/support/account-actions';
-import { spyOnCommands } from '@/tests/support/command-spy';
 import { getRecord } from '@/tests/support/records';
 import { killApp, renderApp } from '@/tests/support/render-app';
+import { failNextRequest } from '@/tests/support/request-faults';
 import { pressButton, setOnline } from '@/tests/support/screen-actions';
 
 async function openSettingsWithUnsentText() {
@@ -58,6 +58,15 @@ it('leaves nothing of the account on the phone', async () => {
   expect(fileViewer.downloads.size).toBe(0);
 });
 
+it('deletes unsent work although the downloads cannot be cleared', async () => {
+  const { student, fileViewer } = await openSettingsWithUnsentText();
+  jest.spyOn(fileViewer, 'clearDownloads').mockRejectedValue(new Error('EBUSY'));
+
+  await completeSignOut();
+
+  await waitFor(async () => expect(await listKeys(getUnsentKey(student.uid))).toEqual([]));
+});
+
 it('removes the pushId from the profile and from the phone', async () => {
   const { student, pushService } = await openSettingsWithUnsentText();
   jest.spyOn(pushService, 'unregister');
@@ -84,7 +93,7 @@ it("moves the phone's pushId to the next account after an offline sign-out", asy
 
 it('stays signed out after a restart although neither the server nor Auth answered', async () => {
   const { student, firebase } = await openSettingsWithUnsentText();
-  spyOnCommands('unregisterPushId').mockReturnValue(new Promise(() => {}));
+  failNextRequest(/unregisterPushId/, () => new Promise(() => {}));
   jest.spyOn(firebase.auth, 'signOut').mockReturnValue(new Promise(() => {}));
   await completeSignOut();
   await killApp();
