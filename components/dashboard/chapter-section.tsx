@@ -26,7 +26,7 @@ export function ChapterSection({ supervision, chapters }: ChapterSectionProps): 
             variant="text"
             label={t('dashboard.manage')}
             accessibleLabel={t('dashboard.manageChapters')}
-            onPress={() => router.push(`/supervisions/${supervision.id}/chapters`)}
+            onPress={() => router.navigate(`/supervisions/${supervision.id}/chapters`)}
           />
         )}
       </SectionHeading>

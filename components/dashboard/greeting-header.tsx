@@ -21,7 +21,7 @@ export function GreetingHeader({ supervision }: { supervision?: Supervision }): 
   const switchItem: MenuItem = {
     label: t('supervisions.switchTitle'),
     icon: 'swap-horizontal',
-    onSelect: () => router.push('/supervisions/switch'),
+    onSelect: () => router.navigate('/supervisions/switch'),
   };
 
   return (

@@ -24,7 +24,7 @@ function RevisionCard({ revision }: { revision: OpenRevision }): ReactNode {
   return (
     <Card
       statusIndicator={isOverdue(revisionDeadline, now) ? 'danger' : 'warning'}
-      onPress={() => router.push(`/supervisions/${supervisionId}/chapters/${id}`)}
+      onPress={() => router.navigate(`/supervisions/${supervisionId}/chapters/${id}`)}
     >
       <Row gap="sm" justify="space-between" wrap>
         <Column style={styles.text}>

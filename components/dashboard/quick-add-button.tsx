@@ -24,12 +24,12 @@ export function QuickAddButton({ supervisionId }: { supervisionId: string }): Re
     {
       label: t('dashboard.uploadDraft'),
       icon: 'cloud-upload-outline',
-      onSelect: () => router.push(`/supervisions/${supervisionId}/drafts/new`),
+      onSelect: () => router.navigate(`/supervisions/${supervisionId}/drafts/new`),
     },
     {
       label: t('meetings.book'),
       icon: 'calendar-outline',
-      onSelect: () => router.push(`/supervisions/${supervisionId}/meetings/new`),
+      onSelect: () => router.navigate(`/supervisions/${supervisionId}/meetings/new`),
     },
   ];
 

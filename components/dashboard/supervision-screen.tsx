@@ -34,7 +34,7 @@ export function SupervisionScreen({ supervision }: { supervision: Supervision })
             icon="chatbubble-outline"
             label={t('dashboard.openChat')}
             unreadCount={unreadCount}
-            onPress={() => router.push(`/supervisions/${supervision.id}/chat`)}
+            onPress={() => router.navigate(`/supervisions/${supervision.id}/chat`)}
           />
           <SupervisionMenu supervision={supervision} />
         </DetailHeader>

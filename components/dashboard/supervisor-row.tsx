@@ -24,7 +24,7 @@ export function SupervisorRow({ lecturerName }: { lecturerName: string }): React
           icon="swap-horizontal"
           label={t('dashboard.switch')}
           accessibleLabel={t('supervisions.switch')}
-          onPress={() => router.push('/supervisions/switch')}
+          onPress={() => router.navigate('/supervisions/switch')}
         />
       )}
     </Row>

@@ -16,7 +16,7 @@ function UnreviewedDraftCard({ chapter, draft }: ReviewQueueEntry): ReactNode {
   const { t } = useTranslation();
 
   return (
-    <Card statusIndicator="info" onPress={() => router.push(getReviewPath(chapter))}>
+    <Card statusIndicator="info" onPress={() => router.navigate(getReviewPath(chapter))}>
       <Row>
         <FileTile mimeType={draft.mimeType} />
         <Column fill gap="xs">

@@ -19,7 +19,7 @@ export const ActiveStudentCard = memo(function ActiveStudentCard({
   const { id, studentName, studentIdNumber, createdAt } = supervision;
 
   return (
-    <Card onPress={() => router.push(`/supervisions/${id}`)}>
+    <Card onPress={() => router.navigate(`/supervisions/${id}`)}>
       <Row>
         <Avatar fullName={studentName} />
         <Column fill>

@@ -12,7 +12,11 @@ export function NewInviteCard(): ReactNode {
   return (
     <Card variant="hero">
       <Text>{t('invites.instructions')}</Text>
-      <Button icon="add" label={t('invites.newCode')} onPress={() => router.push('/invites/new')} />
+      <Button
+        icon="add"
+        label={t('invites.newCode')}
+        onPress={() => router.navigate('/invites/new')}
+      />
     </Card>
   );
 }

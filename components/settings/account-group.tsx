@@ -23,7 +23,7 @@ export function AccountGroup(): ReactNode {
         {
           icon: 'trash-outline',
           title: t('settings.deletion.title'),
-          onPress: () => router.push('/settings/delete-account'),
+          onPress: () => router.navigate('/settings/delete-account'),
         },
       ]}
     />

@@ -19,19 +19,19 @@ export function PreferencesGroup({ user }: { user: User }): ReactNode {
           icon: 'alarm-outline',
           title: t('settings.reminder.title'),
           subtitle: formatReminderLead(t, user.reminderLeadMin),
-          onPress: () => router.push('/settings/reminder'),
+          onPress: () => router.navigate('/settings/reminder'),
         },
         {
           icon: 'globe-outline',
           title: t('settings.language'),
           subtitle: t('settings.languageName'),
-          onPress: () => router.push('/settings/language'),
+          onPress: () => router.navigate('/settings/language'),
         },
         {
           icon: 'contrast-outline',
           title: t('settings.theme'),
           subtitle: t(`settings.themeModes.${themeMode}`),
-          onPress: () => router.push('/settings/theme'),
+          onPress: () => router.navigate('/settings/theme'),
         },
       ]}
     />

@@ -16,13 +16,13 @@ export function ProfileGroup({ user }: { user: User }): ReactNode {
           icon: 'person-outline',
           title: t('auth.fullName'),
           subtitle: user.fullName,
-          onPress: () => router.push('/settings/name'),
+          onPress: () => router.navigate('/settings/name'),
         },
         {
           icon: 'id-card-outline',
           title: t(`auth.idNumbers.${user.role}`),
           subtitle: user.idNumber,
-          onPress: () => router.push('/settings/id-number'),
+          onPress: () => router.navigate('/settings/id-number'),
         },
       ]}
     />

@@ -11,7 +11,7 @@ import { Touchable } from '@/components/ui/touchable';
 import { SIZES, SPACING } from '@/constants/theme';
 import { useTheme } from '@/contexts/theme-context';
 
-interface SettingsItemProps {
+export interface SettingsItemProps {
   icon: IconName;
   title: string;
   /** The current value, or what the row leads to. */

@@ -17,7 +17,7 @@ export function NoStudentsPlaceholder(): ReactNode {
       <Button
         icon="person-add-outline"
         label={t('students.invite')}
-        onPress={() => router.push('/invites')}
+        onPress={() => router.navigate('/invites')}
       />
     </Placeholder>
   );

@@ -20,7 +20,7 @@ export const StudentCard = memo(function StudentCard({
   const isActive = status === 'active';
 
   return (
-    <Card onPress={() => router.push(`/supervisions/${id}`)}>
+    <Card onPress={() => router.navigate(`/supervisions/${id}`)}>
       <Row>
         <Avatar fullName={studentName} />
         <Column fill>

@@ -26,7 +26,7 @@ function StudentsHeader(): ReactNode {
       <IconAction
         icon="person-add-outline"
         label={t('invites.title')}
-        onPress={() => router.push('/invites')}
+        onPress={() => router.navigate('/invites')}
       />
       <NotificationBell />
     </TabHeader>

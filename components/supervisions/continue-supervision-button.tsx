@@ -21,7 +21,7 @@ export function ContinueSupervisionButton(): ReactNode {
     <Button
       variant="text"
       label={t('supervisions.linkNew')}
-      onPress={() => router.push('/supervisions/new')}
+      onPress={() => router.navigate('/supervisions/new')}
     />
   );
 }

@@ -44,7 +44,7 @@ export function SupervisionMenu({
     student: {
       label: t('supervisions.changeTitle'),
       icon: 'create-outline',
-      onSelect: () => router.push(`/supervisions/${supervision.id}/edit`),
+      onSelect: () => router.navigate(`/supervisions/${supervision.id}/edit`),
     },
     lecturer: {
       label: t('supervisions.complete'),

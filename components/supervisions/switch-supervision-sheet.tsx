@@ -9,7 +9,6 @@ import { Sheet } from '@/components/ui/sheet';
 import { Text } from '@/components/ui/text';
 import { MAX_ACTIVE_SUPERVISION_COUNT, type Supervision } from '@/domain/supervisions/supervision';
 import { useSelectedSupervision } from '@/hooks/supervisions/use-supervisions';
-import { navigateBack } from '@/lib/navigation';
 import { partitionSupervisions } from '@/lib/supervisions/partition-supervisions';
 
 export function SwitchSupervisionSheet({
@@ -23,7 +22,7 @@ export function SwitchSupervisionSheet({
 
   function switchSupervision(supervisionId: string): void {
     setSelectedId(supervisionId);
-    navigateBack();
+    router.dismissTo('/');
   }
 
   return (

@@ -45,9 +45,7 @@ export async function sendCommand<Name extends CommandName>(
   const runCommand = httpsCallable<CommandRequest<Name>, CommandResult<Name>>(
     functions,
     'runCommand',
-    {
-      timeout: COMMAND_TIMEOUT_MS,
-    },
+    { timeout: COMMAND_TIMEOUT_MS },
   );
 
   try {

@@ -7,5 +7,5 @@ export const supervisionEvents: IndonesianTranslations<typeof english> = {
   supervisionArchived: 'Bimbingan diarsipkan',
   supervisionReactivated: 'Bimbingan diaktifkan kembali',
   memberAccountDeleted: 'Bimbingan diarsipkan karena {{memberName}} menghapus akunnya',
-  thesisRenamed: 'Judul tugas akhir diubah menjadi “{{thesisTitle}}”',
+  thesisRenamed: 'Judul skripsi diubah menjadi “{{thesisTitle}}”',
 };

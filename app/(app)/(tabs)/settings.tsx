@@ -7,19 +7,20 @@ import { PreferencesGroup } from '@/components/settings/preferences-group';
 import { ProfileCard } from '@/components/settings/profile-card';
 import { ProfileGroup } from '@/components/settings/profile-group';
 import { PushPermissionNotice } from '@/components/settings/push-permission-notice';
-import { SupervisionGroup } from '@/components/settings/supervision-group';
+import {
+  LecturerSupervisionGroup,
+  StudentSupervisionGroup,
+} from '@/components/settings/supervision-group';
 import { DetailHeader, TabHeader } from '@/components/ui/header';
 import { Screen } from '@/components/ui/screen';
 import { ScrollContent } from '@/components/ui/scroll-content';
 import { Text } from '@/components/ui/text';
 import { useCurrentUser } from '@/contexts/session-context';
 import { useIsUnlinkedStudent } from '@/hooks/accounts/use-is-unlinked-student';
-import { useSupervisions } from '@/hooks/supervisions/use-supervisions';
 
 export default function SettingsRoute(): ReactNode {
   const { t } = useTranslation();
   const user = useCurrentUser();
-  const supervisions = useSupervisions().data;
 
   // An unlinked student has no tab bar to leave by.
   const Header = useIsUnlinkedStudent() ? DetailHeader : TabHeader;
@@ -30,7 +31,7 @@ export default function SettingsRoute(): ReactNode {
         <ProfileCard user={user} />
         <PushPermissionNotice />
         <ProfileGroup user={user} />
-        <SupervisionGroup userRole={user.role} supervisions={supervisions ?? []} />
+        {user.role === 'student' ? <StudentSupervisionGroup /> : <LecturerSupervisionGroup />}
         <PreferencesGroup user={user} />
         <AccountGroup />
         <Text variant="metadata" align="center">

@@ -1,11 +1,16 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
-import { createStudent, createSupervisionFixture } from '@/dev/backend/supervision-fixture';
+import {
+  createLecturer,
+  createStudent,
+  createSupervisionFixture,
+} from '@/dev/backend/supervision-fixture';
 import { createFakePushService } from '@/dev/fakePush';
 import { returnToForeground } from '@/tests/support/account-actions';
 import { killApp, renderApp } from '@/tests/support/render-app';
 import { fillField, pressButton, pressControl } from '@/tests/support/screen-actions';
+import { setSupervisionStatus } from '@/tests/support/supervision-status';
 
 async function openSettings(services = {}) {
   const student = await createStudent();
@@ -26,6 +31,18 @@ it('shows a corrected ID number with its leading zeros', async () => {
   await pressButton('Save');
 
   expect(await screen.findByText('0012038501')).toBeOnTheScreen();
+});
+
+it('opens one sheet on a double tap', async () => {
+  await openSettings();
+  const row = await screen.findByRole('button', { name: 'Theme' });
+
+  await act(async () => {
+    fireEvent.press(row);
+    fireEvent.press(row);
+  });
+
+  expect(await screen.findAllByText('Dark', { includeHiddenElements: true })).toHaveLength(1);
 });
 
 it('switches the app to the chosen language', async () => {
@@ -83,12 +100,25 @@ it('gives an unlinked student a way back to Link supervision', async () => {
   expect(await screen.findByText('Join your supervisor')).toBeOnTheScreen();
 });
 
-it('offers a second supervisor only until there are two', async () => {
+it('offers a student with two supervisors the switch between them', async () => {
   const { student } = await createSupervisionFixture();
+  const lecturer = await createLecturer({ fullName: 'Budi Santoso' });
+  await createSupervisionFixture({ student, lecturer });
   await renderApp({ user: student, url: '/settings' });
-  const row = await screen.findByText('Add second supervisor');
 
-  await createSupervisionFixture({ student });
+  await pressButton('Your supervisions');
+  await pressControl('radio', 'Budi Santoso');
 
-  await waitFor(() => expect(row).not.toBeOnTheScreen());
+  await screen.findByText('Your thesis');
+  expect(await screen.findByText('Budi Santoso')).toBeOnTheScreen();
+});
+
+it('offers a new supervision after the only one has ended', async () => {
+  const fixture = await createSupervisionFixture();
+  await setSupervisionStatus(fixture, 'completed');
+  await renderApp({ user: fixture.student, url: '/settings' });
+
+  await pressButton('Link a new supervision');
+
+  expect(await screen.findByText('Join your supervisor')).toBeOnTheScreen();
 });

@@ -54,12 +54,20 @@ it('removes a revoked code', async () => {
   expect(await screen.findByText('No code is waiting to be used.')).toBeOnTheScreen();
 });
 
-it('lists the student of a used code as active, and leaves out an expired code', async () => {
+it('lists the student of a used code as active, not pending', async () => {
   const { lecturer } = await createSupervisionFixture();
-  await runCommandAs(lecturer, 'createInviteCode', {}, { now: Date.now() - 8 * DAY_MS });
 
   await renderApp({ user: lecturer, url: '/invites' });
 
   expect(await screen.findByText('No code is waiting to be used.')).toBeOnTheScreen();
   expect(await screen.findByRole('button', { name: 'Ayu Lestari' })).toBeOnTheScreen();
+});
+
+it('omits an expired code that has not been deleted yet', async () => {
+  const lecturer = await createLecturer();
+  await runCommandAs(lecturer, 'createInviteCode', {}, { now: Date.now() - 8 * DAY_MS });
+
+  await renderApp({ user: lecturer, url: '/invites' });
+
+  expect(await screen.findByText('No code is waiting to be used.')).toBeOnTheScreen();
 });
