@@ -25,8 +25,7 @@ function createNodeProject(displayName, testMatch, setupFiles = []) {
   return {
     ...sharedConfig,
     displayName,
-    testMatch: testMatch.map((pattern) => `<rootDir>/${pattern}`),
-    testPathIgnorePatterns: ['/node_modules/', '\\.native\\.test\\.'],
+    testMatch: [...testMatch.map((pattern) => `<rootDir>/${pattern}`), '!**/*.native.test.ts'],
     setupFilesAfterEnv: setupFiles.map((file) => `<rootDir>/tests/support/${file}`),
     transform: {
       '\\.[jt]s$': ['babel-jest', { caller: { name: 'metro', platform: 'web', isServer: true } }],
@@ -58,6 +57,7 @@ function createNativeProject(platform) {
 
 module.exports = {
   testTimeout: 120_000,
+  workerIdleMemoryLimit: '1GB',
   projects: [
     createNodeProject('unit', ['{constants,dev,domain,functions,lib,locales}/**/*.test.ts']),
     createNodeProject('rules', ['tests/rules/**/*.test.ts']),
