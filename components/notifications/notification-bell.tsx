@@ -19,7 +19,7 @@ export function NotificationBell(): ReactNode {
       icon="notifications-outline"
       label={t('notifications.title')}
       unreadCount={unreadCount}
-      onPress={() => router.push('/notifications')}
+      onPress={() => router.navigate('/notifications')}
     />
   );
 }

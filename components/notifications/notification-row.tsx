@@ -9,7 +9,7 @@ import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { SPACING } from '@/constants/theme';
 import type { Notification } from '@/domain/notifications/notification';
-import { useMarkNotificationRead } from '@/hooks/notifications/use-notification-read-state';
+import { useOpenNotification } from '@/hooks/notifications/use-open-notification';
 import { useDateFormat } from '@/hooks/use-date-format';
 import { joinMetadata } from '@/lib/format-text';
 import { openRecord } from '@/lib/notifications/record-route';
@@ -26,24 +26,19 @@ export const NotificationRow = memo(function NotificationRow({
 }: NotificationRowProps): ReactNode {
   const { t } = useTranslation();
   const { formatDayAndTime } = useDateFormat();
-  const markNotificationRead = useMarkNotificationRead();
+  const openNotification = useOpenNotification();
 
   const text = translateEvent(t, notification);
   const time = formatDayAndTime(notification.createdAt);
   const { counterpartName } = notification;
 
-  function openNotification(): void {
-    if (isUnread) {
-      markNotificationRead(notification.id);
-    }
-    openRecord(notification);
-  }
-
   return (
     <Touchable
       aria-label={joinMetadata(isUnread && t('notifications.unread'), text, counterpartName, time)}
       style={styles.row}
-      onPress={openNotification}
+      onPress={() =>
+        isUnread ? openNotification(notification.id, notification) : openRecord(notification)
+      }
     >
       <Row>
         <Row fill align="flex-start">

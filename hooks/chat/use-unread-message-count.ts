@@ -1,4 +1,5 @@
 import { useSession } from '@/contexts/session-context';
+import { useVisibleThreadId } from '@/hooks/chat/use-visible-thread-id';
 import { useSupervisions } from '@/hooks/supervisions/use-supervisions';
 import { useLiveQuery } from '@/hooks/use-live-query';
 import { getUnreadMessagesQuery } from '@/lib/chat/chat-queries';
@@ -13,6 +14,12 @@ export function useUnreadCountsByThread(): Map<string, number> {
   return countUnreadMessages(supervisions, unreadMessages);
 }
 
+/** Omits the thread on screen, whose messages are unread only until markMessagesRead returns. */
 export function useUnreadMessageCount(): number {
-  return [...useUnreadCountsByThread().values()].reduce((total, count) => total + count, 0);
+  const unreadCounts = useUnreadCountsByThread();
+  const visibleThreadId = useVisibleThreadId();
+
+  return [...unreadCounts]
+    .filter(([supervisionId]) => supervisionId !== visibleThreadId)
+    .reduce((total, [, count]) => total + count, 0);
 }

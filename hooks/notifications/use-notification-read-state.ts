@@ -18,11 +18,12 @@ const MARK_READ_MUTATION_KEY = ['markNotificationRead'];
 /** Not an `Action`: offline, several of these writes are pending at once. */
 export function useMarkNotificationRead(): (notificationId: string) => void {
   const { firebase, crashReporter } = useServices();
+  const { uid } = useSession();
 
   const { mutate } = useMutation({
     mutationKey: MARK_READ_MUTATION_KEY,
     mutationFn: (notificationId: string) =>
-      markNotificationRead(firebase.firestore, notificationId),
+      markNotificationRead(firebase.firestore, uid, notificationId),
     onError: (error) => crashReporter.reportError(error),
     // React Query polls an unobserved pending mutation at this interval, and the default is 0.
     gcTime: MINUTE_MS,

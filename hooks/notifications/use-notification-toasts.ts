@@ -1,11 +1,10 @@
-import { usePathname } from 'expo-router';
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useServices } from '@/contexts/services-context';
 import { useCurrentUser } from '@/contexts/session-context';
 import type { PushHandler, PushMessage } from '@/domain/notifications/push';
-import { useSelectedSupervision } from '@/hooks/supervisions/use-supervisions';
+import { useVisibleThreadId } from '@/hooks/chat/use-visible-thread-id';
 import { showToast } from '@/lib/feedback';
 import { buildPushMessage } from '@/lib/notifications/build-push-message';
 import {
@@ -13,18 +12,6 @@ import {
   type DeliveryChannel,
 } from '@/lib/notifications/delivery-deduplicator';
 import { addNewNotificationListener } from '@/lib/notifications/new-notification-listener';
-import { getRecordRoute, type RecordReference } from '@/lib/notifications/record-route';
-
-function useIsVisibleThread(): (reference: RecordReference) => boolean {
-  const { role } = useCurrentUser();
-  const pathname = usePathname();
-  const selectedId = useSelectedSupervision().state.data?.id;
-  const chatTabThreadId = role === 'student' && pathname === '/chat' ? selectedId : null;
-
-  return (reference) =>
-    reference.refType === 'thread' &&
-    (reference.refId === chatTabThreadId || getRecordRoute(reference) === pathname);
-}
 
 /**
  * Shows one toast for each new notification. Firestore delivers it when push permission is denied,
@@ -34,13 +21,15 @@ export function useNotificationToasts(onToastPress: PushHandler): void {
   const { i18n } = useTranslation();
   const services = useServices();
   const uid = useCurrentUser().id;
-  const isVisibleThread = useIsVisibleThread();
+  const visibleThreadId = useVisibleThreadId();
   const [deduplicator] = useState(() => new DeliveryDeduplicator());
 
   function handleDelivery(message: PushMessage, channel: DeliveryChannel): void {
+    const { userId, refType, refId } = message.data;
+    const isVisibleThread = refType === 'thread' && refId === visibleThreadId;
     const isFirstDelivery = deduplicator.recordDelivery(message, channel);
 
-    if (isFirstDelivery && message.data.userId === uid && !isVisibleThread(message.data)) {
+    if (isFirstDelivery && userId === uid && !isVisibleThread) {
       showToast({
         variant: 'info',
         title: message.title,

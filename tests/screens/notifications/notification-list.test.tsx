@@ -1,6 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { completeChapter, createChapter } from '@/dev/backend/chapter-fixture';
+import { createMessage } from '@/dev/backend/message-fixture';
 import { createSupervisionFixture } from '@/dev/backend/supervision-fixture';
 import {
   capturePush,
@@ -66,4 +67,48 @@ it('shows a notification opened offline as read, and stores that on reconnecting
   await setOnline(services, true);
 
   await waitFor(async () => expect(await countUnreadNotifications(student)).toBe(0));
+});
+
+it('marks a notification opened offline as read after a restart', async () => {
+  const { student, services } = await openListWithCompletedChapter('Introduction');
+  await setOnline(services, false);
+  await pressButton(/^Unread · Introduction completed/);
+  await screen.findByRole('heading', { name: 'Introduction' });
+  await killApp();
+
+  await renderApp({ user: student });
+
+  await waitFor(async () => expect(await countUnreadNotifications(student)).toBe(0));
+});
+
+describe("a thread's notification", () => {
+  let lecturer, services;
+
+  beforeEach(async () => {
+    const fixture = await createSupervisionFixture();
+    await createMessage(fixture, { body: 'Selamat pagi' });
+
+    lecturer = fixture.lecturer;
+    services = await renderApp({ user: lecturer, url: '/notifications' });
+    await screen.findByLabelText(/^Unread · Selamat pagi/);
+  });
+
+  it('becomes read with its messages', async () => {
+    await pressButton(/^Unread · Selamat pagi/);
+
+    await waitFor(async () =>
+      expect(await findNotification(lecturer, { type: 'new_message' })).toMatchObject({
+        read: true,
+      }),
+    );
+  });
+
+  it('stays unread when it is opened offline', async () => {
+    await setOnline(services, false);
+
+    await pressButton(/^Unread · Selamat pagi/);
+    await pressButton('Back');
+
+    expect(await screen.findByLabelText(/^Unread · Selamat pagi/)).toBeOnTheScreen();
+  });
 });
