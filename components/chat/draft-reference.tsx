@@ -25,7 +25,7 @@ export function DraftReference({
   return draft ? (
     <Card
       padding="sm"
-      onPress={() => router.push(`/supervisions/${supervisionId}/drafts/${draftId}`)}
+      onPress={() => router.navigate(`/supervisions/${supervisionId}/drafts/${draftId}`)}
     >
       <DraftSummary draft={draft} />
     </Card>

@@ -27,8 +27,9 @@ export function FailedMessageActions({
   );
 
   // The security rules would refuse the reference to a deleted draft again.
-  const shouldOmitDraft = message.draftRef !== null && draft === null && message.body !== '';
-  const retriedMessage = shouldOmitDraft ? { ...message, draftRef: null } : message;
+  const isDraftDeleted = message.draftRef !== null && draft === null;
+  const retriedMessage = isDraftDeleted ? { ...message, draftRef: null } : message;
+  const hasContent = retriedMessage.body !== '' || retriedMessage.draftRef !== null;
 
   async function deleteMessage(): Promise<void> {
     const isConfirmed = await requestConfirmation({
@@ -52,11 +53,11 @@ export function FailedMessageActions({
         isDestructive
         onPress={deleteMessage}
       />
-      {supervisionStatus === 'active' && (
+      {supervisionStatus === 'active' && hasContent && (
         <Button
           variant="text"
           icon="refresh"
-          label={shouldOmitDraft ? t('chat.sendWithoutDraft') : t('common.retry')}
+          label={isDraftDeleted ? t('chat.sendWithoutDraft') : t('common.retry')}
           onPress={() => messageQueue.setMessageStatus(retriedMessage, 'queued')}
         />
       )}

@@ -29,7 +29,7 @@ export function MessageComposer({ supervision, onEnqueued }: MessageComposerProp
 
   function openDraftPicker(): void {
     Keyboard.dismiss();
-    router.push(`/supervisions/${supervision.id}/chat/attach`);
+    router.navigate(`/supervisions/${supervision.id}/chat/attach`);
   }
 
   return (

@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { MessageStatusLabel } from '@/components/chat/message-status-label';
+import { SupervisionStatusBadge } from '@/components/supervisions/supervision-status-badge';
 import { Avatar } from '@/components/ui/avatar';
-import { Badge } from '@/components/ui/badge';
 import { Card } from '@/components/ui/card';
 import { CountBadge } from '@/components/ui/count-badge';
 import { Column, Row } from '@/components/ui/flex';
@@ -34,7 +34,7 @@ export const ThreadCard = memo(function ThreadCard({
   const { id, studentName, status, lastMessage } = supervision;
 
   return (
-    <Card onPress={() => router.push(`/supervisions/${id}/chat`)}>
+    <Card onPress={() => router.navigate(`/supervisions/${id}/chat`)}>
       <Row>
         <Avatar fullName={studentName} />
         <Column fill gap="xxs">
@@ -59,9 +59,7 @@ export const ThreadCard = memo(function ThreadCard({
               <CountBadge count={unreadCount} />
             </View>
           )}
-          {status !== 'active' && (
-            <Badge variant="neutral" icon="lock-closed" label={t('chat.ended')} />
-          )}
+          {status !== 'active' && <SupervisionStatusBadge status={status} />}
         </Column>
       </Row>
     </Card>

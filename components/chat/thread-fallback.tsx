@@ -30,6 +30,7 @@ export function ThreadFallback({ status, isReadOnly }: ThreadFallbackProps): Rea
 
   return (
     <ScrollView
+      keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       contentContainerStyle={[styles.content, status === 'loading' && styles.loading]}
     >

@@ -20,7 +20,7 @@ export function ThreadListScreen(): ReactNode {
         <IconAction
           icon="megaphone-outline"
           label={t('broadcast.title')}
-          onPress={() => router.push('/broadcast')}
+          onPress={() => router.navigate('/broadcast')}
         />
       )}
       <NotificationBell />

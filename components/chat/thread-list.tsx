@@ -33,7 +33,7 @@ export function ThreadList({ supervisions }: { supervisions: Supervision[] }): R
           title={t('chat.noThreadsTitle')}
           message={t('chat.noThreadsMessage')}
         >
-          <Button label={t('chat.inviteStudent')} onPress={() => router.push('/invites')} />
+          <Button label={t('students.invite')} onPress={() => router.navigate('/invites')} />
         </Placeholder>
       </ScrollContent>
     );
@@ -42,7 +42,7 @@ export function ThreadList({ supervisions }: { supervisions: Supervision[] }): R
   return (
     <>
       <View style={styles.search}>
-        <SearchField label={t('chat.search')} value={searchText} onChange={setSearchText} />
+        <SearchField label={t('students.search')} value={searchText} onChange={setSearchText} />
       </View>
       <RecordList
         data={searchSupervisions(threads, searchText)}

@@ -20,13 +20,10 @@ export const chat = {
   draftDeleted: 'This draft was deleted',
   noDraftsTitle: 'No drafts yet',
   noDraftsMessage: 'Once a draft is uploaded to a chapter, you can attach it here.',
-  search: 'Search students',
   noMessages: 'No messages',
   unreadCount: '{{unreadCount}} unread',
-  ended: 'Ended',
   noThreadsTitle: 'No chats yet',
   noThreadsMessage: 'Each student who joins with your code gets a chat here.',
-  inviteStudent: 'Invite a student',
   noMatchTitle: 'No student found',
   noMatchMessage: 'Try part of a name, a student number or a thesis title.',
 };

@@ -24,13 +24,10 @@ export const chat: IndonesianTranslations<typeof english> = {
   draftDeleted: 'Draf ini sudah dihapus',
   noDraftsTitle: 'Belum ada draf',
   noDraftsMessage: 'Setelah draf diunggah ke sebuah bab, Anda dapat melampirkannya di sini.',
-  search: 'Cari mahasiswa',
   noMessages: 'Tidak ada pesan',
   unreadCount: '{{unreadCount}} belum dibaca',
-  ended: 'Berakhir',
   noThreadsTitle: 'Belum ada percakapan',
   noThreadsMessage: 'Setiap mahasiswa yang bergabung dengan kode Anda akan muncul di sini.',
-  inviteStudent: 'Undang mahasiswa',
   noMatchTitle: 'Mahasiswa tidak ditemukan',
   noMatchMessage: 'Coba sebagian nama, NIM, atau judul.',
 };

@@ -100,13 +100,14 @@ test("lecturer's threads and announcement", async ({ openApp, t }) => {
   });
   await createMessage(ended, { body: 'Thank you, Bu!', sentAt: Date.now() - 60 * DAY_MS });
   await setSupervisionStatus(ended, 'completed');
-  for (const text of ['the wrong file', 'the dataset summary', t('chat.ended')]) {
+  for (const text of ['the wrong file', 'the dataset summary', 'Thank you, Bu!']) {
     await page.getByText(text).first().waitFor();
   }
 
   // Reloading removes the toasts that the new records caused.
   await page.reload();
   await page.getByText('the wrong file').first().waitFor();
+  await page.getByText(t('supervisions.status.completed'), { exact: true }).waitFor();
   await captureScreen(page, 'chat-list');
 
   await page.getByRole('button', { name: t('chat.unreadCount', { unreadCount: 2 }) }).click();
@@ -115,7 +116,7 @@ test("lecturer's threads and announcement", async ({ openApp, t }) => {
   await captureScreen(page, 'chat-lecturer-thread');
 
   await page.getByRole('button', { name: t('common.back') }).click();
-  await page.getByRole('textbox', { name: t('chat.search') }).fill('Zulkifli');
+  await page.getByRole('textbox', { name: t('students.search') }).fill('Zulkifli');
   await captureScreen(page, 'chat-list-no-match');
 
   await page.getByRole('button', { name: t('broadcast.title') }).click();

@@ -84,6 +84,16 @@ it('sends a failed message without its deleted draft', async () => {
   await expectServerBodies(['First']);
 });
 
+it('offers no Retry for a failed message that held only a deleted draft', async () => {
+  await submitMessageWithDeletedDraft('');
+
+  await setOnline(services, true);
+
+  await screen.findByText('Not sent');
+  await screen.findByText('This draft was deleted');
+  expect(screen.queryByRole('button', { name: /Retry|Send without/ })).not.toBeOnTheScreen();
+});
+
 it('sends a failed message on Retry', async () => {
   await submitRefusedMessage('First');
   await setSupervisionStatus(fixture, 'active');

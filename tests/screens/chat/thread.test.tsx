@@ -122,3 +122,15 @@ it('replaces the composer with a notice when the supervision ends', async () => 
   await screen.findByText('This supervision is completed, so it is read-only.');
   expect(screen.queryByLabelText('Message')).not.toBeOnTheScreen();
 });
+
+it('offers no draft to attach in an ended supervision', async () => {
+  const fixture = await createDraftFixture();
+  await setSupervisionStatus(fixture, 'archived');
+
+  await renderApp({
+    user: fixture.student,
+    url: `/supervisions/${fixture.supervisionId}/chat/attach`,
+  });
+
+  expect(await screen.findByText('This is no longer available')).toBeOnTheScreen();
+});

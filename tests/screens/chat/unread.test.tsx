@@ -1,5 +1,5 @@
 import { focusManager } from '@tanstack/react-query';
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { createMessage, createMessages } from '@/dev/backend/message-fixture';
 import {
@@ -10,7 +10,7 @@ import {
 import * as commands from '@/lib/commands/send-command';
 import { getRecord } from '@/tests/support/records';
 import { renderApp } from '@/tests/support/render-app';
-import { fillField, pressButton, pressControl } from '@/tests/support/screen-actions';
+import { fillField, pressButton, pressControl, setOnline } from '@/tests/support/screen-actions';
 import { setSupervisionStatus } from '@/tests/support/supervision-status';
 
 const sendCommand = jest.spyOn(commands, 'sendCommand');
@@ -21,8 +21,9 @@ function listSentCommandNames() {
 }
 
 async function openStudentThread() {
-  await renderApp({ user: fixture.student, url: '/chat' });
+  const services = await renderApp({ user: fixture.student, url: '/chat' });
   await screen.findByText('Start the conversation');
+  return services;
 }
 
 async function receiveUnreadMessage() {
@@ -47,16 +48,37 @@ it('leaves a message unread while another tab is open', async () => {
   expect(listSentCommandNames()).not.toContain('markMessagesRead');
 });
 
-it('marks a message that arrived in the background as read only on return', async () => {
-  await openStudentThread();
-  await act(async () => focusManager.setFocused(false));
-  const { id } = await receiveUnreadMessage();
-  expect(listSentCommandNames()).not.toContain('markMessagesRead');
+describe('a message that arrives in the background', () => {
+  let message;
 
-  await act(async () => focusManager.setFocused(true));
+  beforeEach(async () => {
+    await openStudentThread();
+    await act(async () => focusManager.setFocused(false));
+    message = await receiveUnreadMessage();
+  });
 
-  await screen.findByLabelText('Chat');
-  expect((await getRecord('messages', id)).readAt).not.toBeNull();
+  it('stays unread', () => {
+    expect(listSentCommandNames()).not.toContain('markMessagesRead');
+  });
+
+  it('becomes read on return', async () => {
+    await act(async () => focusManager.setFocused(true));
+
+    await waitFor(async () =>
+      expect((await getRecord('messages', message.id)).readAt).not.toBeNull(),
+    );
+  });
+});
+
+it('omits the thread on screen from the tab badge before the server marks it read', async () => {
+  const services = await openStudentThread();
+  await pressControl('tab', 'Home');
+  await receiveUnreadMessage();
+  await setOnline(services, false);
+
+  await pressControl('tab', 'Chat, 1 new');
+
+  expect(await screen.findByLabelText('Chat')).toBeSelected();
 });
 
 it("counts only received, unread messages on the lecturer's tab and thread", async () => {
@@ -89,12 +111,25 @@ it("leads a student to the second supervisor's unread message", async () => {
   expect(await screen.findByText('See me on Friday.')).toBeOnTheScreen();
 });
 
+it('opens a thread once on a double tap', async () => {
+  await renderApp({ user: fixture.lecturer, url: '/chat' });
+  const threadCard = await screen.findByRole('button', { name: 'Ayu Lestari' });
+
+  await act(async () => {
+    fireEvent.press(threadCard);
+    fireEvent.press(threadCard);
+  });
+  await pressButton('Back');
+
+  expect(await screen.findByRole('heading', { name: 'Chats' })).toBeOnTheScreen();
+});
+
 it("filters the lecturer's threads by name", async () => {
   const student = await createStudent({ fullName: 'Bagas Pratama' });
   await createSupervisionFixture({ student, lecturer: fixture.lecturer });
   await renderApp({ user: fixture.lecturer, url: '/chat' });
 
-  await fillField('Search students', ' bagas');
+  await fillField('Search name, number or title', ' bagas');
 
   expect(await screen.findByText('Bagas Pratama')).toBeOnTheScreen();
   expect(screen.queryByText('Ayu Lestari')).not.toBeOnTheScreen();

@@ -24,7 +24,7 @@ export default function ThreadRoute(): ReactNode {
                 <IconAction
                   icon="school-outline"
                   label={t('chat.openDashboard')}
-                  onPress={() => router.push(`/supervisions/${supervision.id}`)}
+                  onPress={() => router.navigate(`/supervisions/${supervision.id}`)}
                 />
               )}
             </ThreadHeader>

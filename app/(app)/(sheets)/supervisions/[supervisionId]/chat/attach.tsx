@@ -2,11 +2,18 @@ import type { ReactNode } from 'react';
 
 import { DraftPickerSheet } from '@/components/chat/draft-picker-sheet';
 import { SupervisionRoute } from '@/components/supervisions/supervision-route';
+import { FallbackScreen } from '@/components/ui/fallback-screen';
 
 export default function AttachDraftRoute(): ReactNode {
   return (
     <SupervisionRoute>
-      {(supervision) => <DraftPickerSheet supervision={supervision} />}
+      {(supervision) =>
+        supervision.status === 'active' ? (
+          <DraftPickerSheet supervision={supervision} />
+        ) : (
+          <FallbackScreen status="ready" />
+        )
+      }
     </SupervisionRoute>
   );
 }
