@@ -14,7 +14,7 @@ export function ChapterCaption({ chapter }: { chapter: Chapter }): ReactNode {
   const now = useNow();
   const upload = useDraftUpload(chapter);
 
-  if (upload && chapter.isActive) {
+  if (upload) {
     return upload.status === 'running' ? (
       <Text variant="metadata" color="primary">
         {t('files.uploadPercent', { percent: convertToPercent(upload.fraction) })}

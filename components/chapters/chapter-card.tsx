@@ -12,7 +12,7 @@ export const ChapterCard = memo(function ChapterCard({ chapter }: { chapter: Cha
   return (
     <Card
       statusIndicator={status === 'not_started' ? 'divider' : CHAPTER_STATUS_STYLES[status].variant}
-      onPress={() => router.push(`/supervisions/${supervisionId}/chapters/${id}`)}
+      onPress={() => router.navigate(`/supervisions/${supervisionId}/chapters/${id}`)}
     >
       <ChapterSummary chapter={chapter} trailingIcon="chevron-forward" />
     </Card>

@@ -6,6 +6,7 @@ import { ChapterStatusNotice } from '@/components/chapters/chapter-status-notice
 import { ReviewButton } from '@/components/chapters/review-button';
 import { DraftCard } from '@/components/drafts/draft-card';
 import { DraftUploadControls } from '@/components/drafts/draft-upload-controls';
+import { UnsentReviewButton } from '@/components/reviews/unsent-review-button';
 import { ReadOnlyNotice } from '@/components/supervisions/read-only-notice';
 import { DetailHeader } from '@/components/ui/header';
 import { Placeholder } from '@/components/ui/placeholder';
@@ -51,7 +52,9 @@ export function ChapterDetailScreen({ supervision, chapter }: ChapterDetailScree
       }
     >
       <ScrollContent footer={footers[mode]}>
-        <ReadOnlyNotice supervision={supervision} />
+        <ReadOnlyNotice supervision={supervision}>
+          <UnsentReviewButton chapter={chapter} />
+        </ReadOnlyNotice>
         <ChapterStatusNotice chapter={chapter} />
         <SectionHeading title={t('drafts.title')} />
         {!versions && <QueryFallback status={status} skeleton={<SkeletonRows rowCount={2} />} />}

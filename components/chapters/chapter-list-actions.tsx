@@ -19,7 +19,7 @@ export function ChapterListActions({
 
   function openChapterForm(): void {
     if (chapterCount < MAX_CHAPTER_COUNT) {
-      router.push(`/supervisions/${supervisionId}/chapters/new`);
+      router.navigate(`/supervisions/${supervisionId}/chapters/new`);
     } else {
       const message = t('chapters.limitReached', { limit: MAX_CHAPTER_COUNT });
       showToast({ variant: 'danger', message });
@@ -32,7 +32,7 @@ export function ChapterListActions({
         <IconAction
           icon="swap-vertical-outline"
           label={t('chapters.reorder')}
-          onPress={() => router.push(`/supervisions/${supervisionId}/chapters/reorder`)}
+          onPress={() => router.navigate(`/supervisions/${supervisionId}/chapters/reorder`)}
         />
       )}
       <IconAction icon="add" label={t('chapters.newChapter')} onPress={openChapterForm} />

@@ -39,7 +39,7 @@ export function ChapterMenu({ chapter, versions }: ChapterMenuProps): ReactNode 
     {
       label: t('chapters.rename'),
       icon: 'pencil-outline',
-      onSelect: () => router.push(`/supervisions/${supervisionId}/chapters/${chapterId}/edit`),
+      onSelect: () => router.navigate(`/supervisions/${supervisionId}/chapters/${chapterId}/edit`),
     },
     {
       label: t('chapters.delete'),

@@ -31,7 +31,7 @@ export function NoChaptersPlaceholder({ supervision }: { supervision: Supervisio
       <Button
         icon="add"
         label={t('chapters.add')}
-        onPress={() => router.push(`/supervisions/${supervision.id}/chapters/new`)}
+        onPress={() => router.navigate(`/supervisions/${supervision.id}/chapters/new`)}
       />
       <Button
         variant="text"

@@ -4,18 +4,20 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/button';
 import type { Chapter } from '@/domain/chapters/chapter';
+import { usePersistedReview } from '@/hooks/reviews/use-persisted-review';
 import { formatReviewAction } from '@/lib/chapters/format-chapter';
+import { getReviewPath } from '@/lib/reviews/review-path';
 
 export function ReviewButton({ chapter }: { chapter: Chapter }): ReactNode {
   const { t } = useTranslation();
-  const { id, supervisionId, unreviewedDraft } = chapter;
+  const { persistedFormState } = usePersistedReview(chapter);
 
   return (
     <Button
       icon="create-outline"
-      variant={unreviewedDraft ? 'filled' : 'outlined'}
-      label={formatReviewAction(t, chapter)}
-      onPress={() => router.push(`/supervisions/${supervisionId}/chapters/${id}/review`)}
+      variant={chapter.unreviewedDraft || persistedFormState ? 'filled' : 'outlined'}
+      label={persistedFormState ? t('reviews.continue') : formatReviewAction(t, chapter)}
+      onPress={() => router.navigate(getReviewPath(chapter))}
     />
   );
 }

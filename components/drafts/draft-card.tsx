@@ -25,7 +25,9 @@ export function DraftCard({ draft, threads }: DraftVersion): ReactNode {
   );
 
   return (
-    <Card onPress={() => router.push(`/supervisions/${draft.supervisionId}/drafts/${draft.id}`)}>
+    <Card
+      onPress={() => router.navigate(`/supervisions/${draft.supervisionId}/drafts/${draft.id}`)}
+    >
       <FileSummary file={draft} metadata={metadata} trailing={<Icon name="chevron-forward" />} />
       {threads.map(({ note, replies }) => (
         <Fragment key={note.id}>

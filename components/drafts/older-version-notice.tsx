@@ -22,7 +22,7 @@ export function OlderVersionNotice({
   return (
     <Card
       statusIndicator="info"
-      onPress={() => router.push(`/supervisions/${supervisionId}/drafts/${newestDraft.id}`)}
+      onPress={() => router.navigate(`/supervisions/${supervisionId}/drafts/${newestDraft.id}`)}
     >
       <Row>
         <Icon name="information-circle" size="lg" color="info" />

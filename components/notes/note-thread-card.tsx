@@ -33,11 +33,9 @@ export function NoteThreadCard({ supervision, thread }: NoteThreadCardProps): Re
           <ReplyRow supervision={supervision} reply={reply} />
         </Fragment>
       ))}
-      {supervision.status === 'active' && (
-        <ReplyComposer noteId={note.id}>
-          <DeleteNoteButton note={note} />
-        </ReplyComposer>
-      )}
+      <ReplyComposer note={note} canSend={supervision.status === 'active'}>
+        <DeleteNoteButton note={note} />
+      </ReplyComposer>
     </Card>
   );
 }

@@ -14,13 +14,13 @@ import { useNow } from '@/hooks/use-now';
 import { formatByteSize } from '@/lib/files/format-file';
 import { isAttachmentExpired, type UnsentAttachment } from '@/lib/reviews/review-form-state';
 
-interface UploadFailureProps {
+interface AttachmentFailureProps {
   attachment: UnsentAttachment;
   upload: AttachmentUpload;
 }
 
 /** Renders nothing while the server holds the complete file. */
-function UploadFailure({ attachment, upload }: UploadFailureProps): ReactNode {
+function AttachmentFailure({ attachment, upload }: AttachmentFailureProps): ReactNode {
   const { t } = useTranslation();
   const now = useNow();
 
@@ -76,7 +76,7 @@ export function AttachmentStatus({ upload }: { upload: AttachmentUpload }): Reac
               onPress={removeAttachment}
             />
           </Row>
-          <UploadFailure attachment={attachment} upload={upload} />
+          <AttachmentFailure attachment={attachment} upload={upload} />
         </>
       )}
       <ErrorNotice message={upload.pickErrorMessage} />

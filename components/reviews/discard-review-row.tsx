@@ -5,15 +5,16 @@ import { Button } from '@/components/ui/button';
 import { Column, Row } from '@/components/ui/flex';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
+import type { Chapter } from '@/domain/chapters/chapter';
 import { usePersistedReview } from '@/hooks/reviews/use-persisted-review';
 import { useConfirmation } from '@/hooks/use-confirmation';
 import { navigateBack } from '@/lib/navigation';
 
 /** Renders nothing while the chapter has no unsent review. */
-export function DiscardReviewRow({ chapterId }: { chapterId: string }): ReactNode {
+export function DiscardReviewRow({ chapter }: { chapter: Chapter }): ReactNode {
   const { t } = useTranslation();
   const requestConfirmation = useConfirmation();
-  const { persistedFormState, persistFormState } = usePersistedReview(chapterId);
+  const { persistedFormState, persistFormState } = usePersistedReview(chapter);
 
   async function discardReview(): Promise<void> {
     const isConfirmed = await requestConfirmation({

@@ -21,7 +21,7 @@ export function NextReviewCard({ entry, onStart }: NextReviewCardProps): ReactNo
   const { t } = useTranslation();
   const locale = useLocale();
   const { chapter, draft, studentName } = entry;
-  const { persistedFormState } = usePersistedReview(chapter.id);
+  const { persistedFormState } = usePersistedReview(chapter);
 
   return (
     <Card variant="hero">

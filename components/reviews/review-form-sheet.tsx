@@ -12,6 +12,7 @@ import { ReviewSubmitButton } from '@/components/reviews/review-submit-button';
 import { ReviewedDraftCard } from '@/components/reviews/reviewed-draft-card';
 import { VersionChangeNotice } from '@/components/reviews/version-change-notice';
 import { Column } from '@/components/ui/flex';
+import { Notice } from '@/components/ui/notice';
 import { Sheet } from '@/components/ui/sheet';
 import type { Chapter } from '@/domain/chapters/chapter';
 import type { Supervision } from '@/domain/supervisions/supervision';
@@ -44,11 +45,18 @@ export function ReviewFormSheet({ supervision, chapter, onSent }: ReviewFormShee
           <DeliveredReviewNotice control={control} supervisionId={supervision.id} />
         )}
         <VersionChangeNotice control={control} chapter={chapter} />
-        <ReviewedDraftCard control={control} supervision={supervision} chapter={chapter} />
+        {draft && <ReviewedDraftCard supervision={supervision} draftId={draft.id} />}
+        {!draft && !chapter.newestDraft && (
+          <Notice
+            variant="neutral"
+            icon="document-outline"
+            message={t('reviews.noDraft', { studentName: supervision.studentName })}
+          />
+        )}
         <ResolvedNotesField control={control} chapter={chapter} />
         <NewNoteList form={form} supervisionId={supervision.id} />
         <DecisionField control={control} chapter={chapter} />
-        <DiscardReviewRow chapterId={chapter.id} />
+        <DiscardReviewRow chapter={chapter} />
       </Column>
     </Sheet>
   );

@@ -46,7 +46,7 @@ export function ReviewQueueList({ queue }: { queue: ReviewQueueEntry[] }): React
         <Column gap="md" style={styles.header}>
           <NextReviewCard
             entry={nextEntry}
-            onStart={() => router.push(getReviewPath(nextEntry.chapter))}
+            onStart={() => router.navigate(getReviewPath(nextEntry.chapter))}
           />
           {waitingEntries.length > 0 && <SectionHeading title={t('reviews.waiting')} />}
         </Column>

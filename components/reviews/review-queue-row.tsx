@@ -18,10 +18,10 @@ export const ReviewQueueRow = memo(function ReviewQueueRow({
   studentName,
 }: ReviewQueueEntry): ReactNode {
   const { t } = useTranslation();
-  const { persistedFormState } = usePersistedReview(chapter.id);
+  const { persistedFormState } = usePersistedReview(chapter);
 
   return (
-    <Card onPress={() => router.push(getReviewPath(chapter))}>
+    <Card onPress={() => router.navigate(getReviewPath(chapter))}>
       <Row>
         <Avatar fullName={studentName} />
         <Column fill gap="xxs">

@@ -2,10 +2,9 @@ import { router, useNavigation } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { DiscardReviewRow } from '@/components/reviews/discard-review-row';
 import { NextReviewCard } from '@/components/reviews/next-review-card';
+import { ReadOnlyReviewSheet } from '@/components/reviews/read-only-review-sheet';
 import { ReviewFormSheet } from '@/components/reviews/review-form-sheet';
-import { ReadOnlyNotice } from '@/components/supervisions/read-only-notice';
 import { Button } from '@/components/ui/button';
 import { FallbackScreen } from '@/components/ui/fallback-screen';
 import { Notice } from '@/components/ui/notice';
@@ -27,7 +26,7 @@ interface ReviewSheetProps {
 export function ReviewSheet({ supervision, chapter }: ReviewSheetProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { persistedFormState } = usePersistedReview(chapter.id);
+  const { persistedFormState } = usePersistedReview(chapter);
   const nextEntry = useReviewQueue().data?.find(({ id }) => id !== chapter.id);
   const [isSent, setIsSent] = useState(false);
   const sentMessage = t('reviews.sentMessage', { studentName: supervision.studentName });
@@ -62,12 +61,7 @@ export function ReviewSheet({ supervision, chapter }: ReviewSheetProps): ReactNo
   }
 
   if (supervision.status !== 'active') {
-    return (
-      <Sheet title={chapter.title} size="compact">
-        <ReadOnlyNotice supervision={supervision} />
-        <DiscardReviewRow chapterId={chapter.id} />
-      </Sheet>
-    );
+    return <ReadOnlyReviewSheet supervision={supervision} chapter={chapter} />;
   }
 
   if (persistedFormState === undefined) {

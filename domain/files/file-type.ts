@@ -1,9 +1,9 @@
-export interface FileType {
+export interface AllowedFileType {
   extension: 'pdf' | 'doc' | 'docx' | 'odt' | 'rtf';
   mimeType: string;
 }
 
-const FILE_TYPES: FileType[] = [
+const ALLOWED_FILE_TYPES: AllowedFileType[] = [
   { extension: 'pdf', mimeType: 'application/pdf' },
   { extension: 'doc', mimeType: 'application/msword' },
   {
@@ -24,17 +24,19 @@ const MIME_TYPE_ALIASES = new Map([
   ['text/rtf', 'application/rtf'],
 ]);
 
-export function findFileTypeByMimeType(mimeType: string): FileType | null {
+export function findFileTypeByMimeType(mimeType: string): AllowedFileType | null {
   const mediaType = mimeType.replace(/;.*/, '').trim().toLowerCase();
   const canonicalType = MIME_TYPE_ALIASES.get(mediaType) ?? mediaType;
 
-  return FILE_TYPES.find((fileType) => fileType.mimeType === canonicalType) ?? null;
+  return ALLOWED_FILE_TYPES.find((fileType) => fileType.mimeType === canonicalType) ?? null;
 }
 
 /** The extension takes precedence, because document pickers report missing or wrong MIME types. */
-export function resolveFileType(fileName: string, mimeType: string | null): FileType | null {
+export function resolveFileType(fileName: string, mimeType: string | null): AllowedFileType | null {
   const normalizedName = fileName.trim().toLowerCase();
-  const fileType = FILE_TYPES.find(({ extension }) => normalizedName.endsWith(`.${extension}`));
+  const fileType = ALLOWED_FILE_TYPES.find(({ extension }) =>
+    normalizedName.endsWith(`.${extension}`),
+  );
 
   return fileType ?? findFileTypeByMimeType(mimeType ?? '');
 }

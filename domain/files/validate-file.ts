@@ -1,5 +1,5 @@
 import type { LocalFile } from '@/domain/files/file-store';
-import { resolveFileType, type FileType } from '@/domain/files/file-type';
+import { resolveFileType, type AllowedFileType } from '@/domain/files/file-type';
 
 export const MAX_FILE_SIZE_BYTES = 25 * 1024 * 1024;
 
@@ -26,7 +26,7 @@ export function validateFile({
   name,
   mimeType,
   sizeBytes,
-}: Omit<LocalFile, 'readBytes'>): FileType {
+}: Omit<LocalFile, 'readBytes'>): AllowedFileType {
   const fileType = resolveFileType(name, mimeType);
   if (!fileType) {
     const isUnknown =

@@ -15,23 +15,32 @@ export function useDraftUploadStore(): DraftUploadStore {
   return new DraftUploadStore(uid, queryClient, services);
 }
 
+function isUploadObsolete(upload: DraftUpload, { newestDraft, isActive }: Chapter): boolean {
+  // The chapter's listener delivers the Draft even if the response to createDraft is lost.
+  if (upload.draftId === newestDraft?.id) {
+    return true;
+  }
+
+  // An ended supervision offers no retry. A running upload is left to report its failure.
+  return !isActive && upload.status !== 'running';
+}
+
 /** The unfinished upload of `chapter`, if it has one. */
-export function useDraftUpload({ id: chapterId, newestDraft }: Chapter): DraftUpload | null {
+export function useDraftUpload(chapter: Chapter): DraftUpload | null {
   const store = useDraftUploadStore();
   const { data: upload = null } = useQuery<DraftUpload | null>({
-    queryKey: store.getQueryKey(chapterId),
-    queryFn: () => store.loadInterruptedUpload(chapterId),
+    queryKey: store.getQueryKey(chapter),
+    queryFn: () => store.loadInterruptedUpload(chapter),
     networkMode: 'always',
   });
 
-  // The chapter's listener delivers the Draft even if the response to createDraft is lost.
-  const isStored = upload !== null && upload.draftId === newestDraft?.id;
+  const isObsolete = upload !== null && isUploadObsolete(upload, chapter);
 
   useEffect(() => {
-    if (isStored) {
-      store.clearUpload(chapterId, upload.draftId);
+    if (isObsolete) {
+      store.clearUpload(chapter, upload.draftId);
     }
-  }, [chapterId, isStored, store, upload]);
+  }, [chapter, isObsolete, store, upload]);
 
-  return isStored ? null : upload;
+  return isObsolete ? null : upload;
 }

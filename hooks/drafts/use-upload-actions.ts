@@ -52,7 +52,7 @@ export function useStartUpload(onStarted?: (chapter: Chapter) => void): Action<C
   const runUpload = useRunUpload();
 
   async function startUpload(chapter: Chapter): Promise<void> {
-    if (store.getAttempt(chapter.id)) {
+    if (store.getAttempt(chapter)) {
       onStarted?.(chapter);
       return;
     }

@@ -1,7 +1,8 @@
 import { useSession } from '@/contexts/session-context';
+import type { Chapter } from '@/domain/chapters/chapter';
 import { useStoredValue } from '@/hooks/use-stored-value';
+import { getRecordUnsentKey } from '@/lib/chapters/unsent-work';
 import type { ReviewFormState } from '@/lib/reviews/review-form-state';
-import { getUnsentKey } from '@/lib/storage/storage-keys';
 
 interface PersistedReview {
   /** Undefined until it has been read, and null if the chapter has no unsent review. */
@@ -9,10 +10,10 @@ interface PersistedReview {
   persistFormState: (state: ReviewFormState | null) => void;
 }
 
-export function usePersistedReview(chapterId: string): PersistedReview {
+export function usePersistedReview(chapter: Chapter): PersistedReview {
   const { uid } = useSession();
   const [persistedFormState, persistFormState] = useStoredValue<ReviewFormState>(
-    getUnsentKey(uid, `review/${chapterId}`),
+    getRecordUnsentKey(uid, 'chapters', chapter, 'review'),
   );
 
   return { persistedFormState, persistFormState };

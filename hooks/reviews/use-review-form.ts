@@ -17,7 +17,7 @@ export type ReviewForm = UseFormReturn<ReviewFormState>;
 
 /** Saves each change on the phone. The chapter's `persistedFormState` must have been read. */
 export function useReviewForm(chapter: Chapter): ReviewForm {
-  const { persistedFormState, persistFormState } = usePersistedReview(chapter.id);
+  const { persistedFormState, persistFormState } = usePersistedReview(chapter);
   const [defaultValues] = useState(
     () => persistedFormState ?? createReviewFormState(chapter.newestDraft, randomUUID),
   );

@@ -13,14 +13,13 @@ import type { ReviewFormState } from '@/lib/reviews/review-form-state';
 export function useSubmitReview(chapter: Chapter, onSent: () => void): Action<ReviewFormState> {
   const { t } = useTranslation();
   const { firebase } = useServices();
-  const { persistFormState } = usePersistedReview(chapter.id);
+  const { persistFormState } = usePersistedReview(chapter);
   const serverNotes = useSupervisionNotes(chapter.supervisionId).data;
 
   return useAction(
     async (state: ReviewFormState) => {
       assertOnline();
 
-      // useCommand's idempotency keys do not survive a restart, and this form does.
       const request = buildReviewRequest(chapter.id, state, serverNotes ?? []);
       if (request) {
         await sendCommand(firebase.functions, request);

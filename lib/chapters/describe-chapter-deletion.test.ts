@@ -16,6 +16,6 @@ it('names the drafts, the notes and the decision', () => {
 
   expect(describeChapterDeletion(t, chapter, versions)).toBe(
     'Its 2 drafts will be deleted. 3 notes will be deleted too. Its approval will be lost. ' +
-      "Your supervisor will be told. This can't be undone.",
+      "Your supervisor will be notified. This can't be undone.",
   );
 });

@@ -2,6 +2,7 @@ import type { QueryClient, QueryKey } from '@tanstack/react-query';
 
 import type { Chapter } from '@/domain/chapters/chapter';
 import { getDraftStorageKey } from '@/domain/files/storage-key';
+import { getRecordUnsentKey } from '@/lib/chapters/unsent-work';
 import { sendCommand } from '@/lib/commands/send-command';
 import { assertOnline, OfflineError } from '@/lib/connectivity';
 import type {
@@ -11,7 +12,6 @@ import type {
   UploadAttempt,
 } from '@/lib/drafts/draft-upload';
 import type { Services } from '@/lib/services';
-import { getCacheKey } from '@/lib/storage/storage-keys';
 import { loadValue, saveValue } from '@/lib/storage/versioned-storage';
 
 /** Holds one upload per chapter in React Query, so that it continues after its screen closes. */
@@ -22,23 +22,23 @@ export class DraftUploadStore {
     private readonly services: Services,
   ) {}
 
-  getQueryKey(chapterId: string): QueryKey {
-    return [this.uid, this.getLocalKey(chapterId)];
+  getQueryKey(chapter: Chapter): QueryKey {
+    return [this.uid, this.getLocalKey(chapter)];
   }
 
-  loadInterruptedUpload(chapterId: string): Promise<InterruptedUpload | null> {
-    return loadValue(this.getLocalKey(chapterId));
+  loadInterruptedUpload(chapter: Chapter): Promise<InterruptedUpload | null> {
+    return loadValue(this.getLocalKey(chapter));
   }
 
-  getAttempt(chapterId: string): UploadAttempt | null {
-    const upload = this.getUpload(chapterId);
+  getAttempt(chapter: Chapter): UploadAttempt | null {
+    const upload = this.getUpload(chapter);
     return upload?.status === 'interrupted' ? null : upload;
   }
 
   /** Returns `ignored` if the chapter has a running upload, or if this one was cancelled. */
   async runUpload(request: DraftUploadRequest): Promise<'uploaded' | 'failed' | 'ignored'> {
     const { chapter, file, draftId } = request;
-    const previousAttempt = this.getAttempt(chapter.id);
+    const previousAttempt = this.getAttempt(chapter);
     if (previousAttempt?.status === 'running') {
       return 'ignored';
     }
@@ -49,36 +49,36 @@ export class DraftUploadStore {
       fraction: previousAttempt?.fraction ?? 0,
       controller: new AbortController(),
     };
-    this.setUpload(chapter.id, attempt);
-    this.saveInterruptedUpload(chapter.id, { status: 'interrupted', draftId, fileName: file.name });
+    this.setUpload(chapter, attempt);
+    this.saveInterruptedUpload(chapter, { status: 'interrupted', draftId, fileName: file.name });
 
     try {
       await this.sendDraft(attempt);
-      this.clearUpload(chapter.id, draftId);
+      this.clearUpload(chapter, draftId);
       return 'uploaded';
     } catch (error) {
       return this.recordFailure(attempt, error);
     }
   }
 
-  cancelUpload({ id: chapterId, supervisionId }: Chapter): void {
-    const upload = this.getUpload(chapterId);
+  cancelUpload(chapter: Chapter): void {
+    const upload = this.getUpload(chapter);
     if (!upload) {
       return;
     }
 
-    this.getAttempt(chapterId)?.controller.abort();
-    this.clearUpload(chapterId, upload.draftId);
+    this.getAttempt(chapter)?.controller.abort();
+    this.clearUpload(chapter, upload.draftId);
 
     // A failure is harmless: the server deletes an upload that has no Draft after 24 hours.
-    const storageKey = getDraftStorageKey(supervisionId, upload.draftId);
+    const storageKey = getDraftStorageKey(chapter.supervisionId, upload.draftId);
     this.services.fileStore.remove(storageKey).catch(() => {});
   }
 
-  clearUpload(chapterId: string, draftId: string): void {
-    if (this.getUpload(chapterId)?.draftId === draftId) {
-      this.setUpload(chapterId, null);
-      this.saveInterruptedUpload(chapterId, null);
+  clearUpload(chapter: Chapter, draftId: string): void {
+    if (this.getUpload(chapter)?.draftId === draftId) {
+      this.setUpload(chapter, null);
+      this.saveInterruptedUpload(chapter, null);
     }
   }
 
@@ -116,30 +116,30 @@ export class DraftUploadStore {
 
   /** Returns false for an attempt that a cancellation or a sign-out has removed. */
   private updateAttempt(attempt: UploadAttempt, changes: Partial<UploadAttempt>): boolean {
-    const currentAttempt = this.getAttempt(attempt.chapter.id);
+    const currentAttempt = this.getAttempt(attempt.chapter);
     if (currentAttempt?.controller !== attempt.controller) {
       return false;
     }
 
-    this.setUpload(attempt.chapter.id, { ...currentAttempt, ...changes });
+    this.setUpload(attempt.chapter, { ...currentAttempt, ...changes });
     return true;
   }
 
-  private getUpload(chapterId: string): DraftUpload | null {
-    return this.queryClient.getQueryData<DraftUpload | null>(this.getQueryKey(chapterId)) ?? null;
+  private getUpload(chapter: Chapter): DraftUpload | null {
+    return this.queryClient.getQueryData<DraftUpload | null>(this.getQueryKey(chapter)) ?? null;
   }
 
-  private setUpload(chapterId: string, upload: DraftUpload | null): void {
-    this.queryClient.setQueryData(this.getQueryKey(chapterId), upload);
+  private setUpload(chapter: Chapter, upload: DraftUpload | null): void {
+    this.queryClient.setQueryData(this.getQueryKey(chapter), upload);
   }
 
-  private saveInterruptedUpload(chapterId: string, upload: InterruptedUpload | null): void {
-    saveValue(this.getLocalKey(chapterId), upload).catch((error) =>
+  private saveInterruptedUpload(chapter: Chapter, upload: InterruptedUpload | null): void {
+    saveValue(this.getLocalKey(chapter), upload).catch((error) =>
       this.services.crashReporter.reportError(error),
     );
   }
 
-  private getLocalKey(chapterId: string): string {
-    return getCacheKey(this.uid, `draftUpload/${chapterId}`);
+  private getLocalKey(chapter: Chapter): string {
+    return getRecordUnsentKey(this.uid, 'chapters', chapter, 'draftUpload');
   }
 }

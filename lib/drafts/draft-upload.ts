@@ -18,7 +18,7 @@ export interface UploadAttempt extends DraftUploadRequest {
   controller: AbortController;
 }
 
-/** Stored on the phone while an upload is unfinished, and read only by a later launch. */
+/** Stored on the phone while an upload is unfinished: sign-out warns of it and a launch shows it. */
 export interface InterruptedUpload {
   status: 'interrupted';
   draftId: string;

@@ -21,7 +21,7 @@ interface FileRequest {
   timeoutMs?: number;
 }
 
-interface FileResponse {
+interface ParsedResponse {
   status: number;
   body: unknown;
 }
@@ -47,7 +47,7 @@ function fetchWithTimeout({
   signal,
   timeoutMs = DEFAULT_TIMEOUT_MS,
   ...options
-}: FileRequest): Promise<FileResponse> {
+}: FileRequest): Promise<ParsedResponse> {
   return runAbortable(signal, async (controller) => {
     const timer = setTimeout(() => controller.abort(), timeoutMs);
 

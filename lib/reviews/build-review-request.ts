@@ -1,7 +1,7 @@
 import type { CommandRequest } from '@/domain/commands/command-definitions';
-import { calculateChecksum } from '@/domain/files/chunks';
 import type { Note } from '@/domain/reviews/note';
 import { noteBodySchema, type ReviewNote } from '@/domain/reviews/review-commands';
+import { deriveIdempotencyKey } from '@/lib/reviews/derive-idempotency-key';
 import { parsePageNumber } from '@/lib/reviews/parse-page-number';
 import { isBlankNote, type ReviewFormState } from '@/lib/reviews/review-form-state';
 
@@ -67,10 +67,9 @@ export function buildReviewRequest(
     return null;
   }
 
-  const checksum = calculateChecksum(new TextEncoder().encode(JSON.stringify(review)));
   return {
     commandName: 'submitReview',
-    idempotencyKey: `${reviewId}-${checksum}`,
+    idempotencyKey: deriveIdempotencyKey(reviewId, review),
     input: { ...review, notes },
   };
 }

@@ -57,7 +57,7 @@ export const chapters = {
     completed: 'Its approval will be lost.',
     needs_revision: 'Its revision request will be lost.',
   },
-  deleteNotifies: 'Your supervisor will be told.',
+  deleteNotifies: 'Your supervisor will be notified.',
   deleteIrreversible: "This can't be undone.",
   deleted: 'Chapter deleted',
   reviewVersion: 'Review version {{version}}',

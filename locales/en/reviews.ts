@@ -6,6 +6,7 @@ export const reviews = {
   start: 'Start review',
   continue: 'Continue review',
   unsent: 'Review started, not sent',
+  showUnsent: 'See your unsent review',
   version: 'v{{version}}',
   dayCount_one: '{{count}} day',
   dayCount_other: '{{count}} days',

@@ -40,8 +40,7 @@ export const chapters: IndonesianTranslations<typeof english> = {
   newChapter: 'Bab baru',
   titleLabel: 'Judul bab',
   titlePlaceholder: 'mis. Pendahuluan',
-  limitReached:
-    'Tugas akhir memuat paling banyak {{limit}} bab. Hapus satu untuk menambah yang baru.',
+  limitReached: 'Skripsi memuat paling banyak {{limit}} bab. Hapus satu untuk menambah yang baru.',
   rename: 'Ubah judul bab',
   reorder: 'Ubah urutan bab',
   moveUp: 'Naikkan {{title}}',

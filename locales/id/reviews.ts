@@ -8,6 +8,7 @@ export const reviews: IndonesianTranslations<typeof english> = {
   start: 'Mulai meninjau',
   continue: 'Lanjutkan tinjauan',
   unsent: 'Tinjauan belum dikirim',
+  showUnsent: 'Lihat tinjauan tersimpan',
   version: 'v{{version}}',
   dayCount_other: '{{count}} hari',
   fixCount_other: '{{count}} perbaikan perlu dicek',

@@ -1,14 +1,12 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen } from '@testing-library/react-native';
 
 import { createSupervisionFixture } from '@/dev/backend/supervision-fixture';
 import { waitUntilSheetCloses } from '@/tests/support/chapter-screens';
-import { killApp, renderApp } from '@/tests/support/render-app';
+import { renderApp, resetDevice } from '@/tests/support/render-app';
 import { fillField, pressButton, pressControl } from '@/tests/support/screen-actions';
 
 async function switchUser(user) {
-  await killApp();
-  await AsyncStorage.clear();
+  await resetDevice();
   await renderApp({ user });
 }
 

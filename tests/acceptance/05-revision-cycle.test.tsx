@@ -2,21 +2,12 @@ import { screen } from '@testing-library/react-native';
 
 import { createDraftFixture } from '@/dev/backend/chapter-fixture';
 import { pickFile } from '@/tests/support/chapter-screens';
-import { getRecord, listRecords } from '@/tests/support/records';
+import { registerPushId, waitForPush } from '@/tests/support/delivered-pushes';
+import { getRecord } from '@/tests/support/records';
 import { renderApp, resetDevice } from '@/tests/support/render-app';
 import { sendReview } from '@/tests/support/review-actions';
 import { fillField, pressButton, pressControl } from '@/tests/support/screen-actions';
 import { createRandomFile } from '@/tests/support/upload-fixture';
-import { waitUntil } from '@/tests/support/wait-until';
-
-/** Launches the student's app once, and returns the pushId that it registers. */
-async function registerPhone(student) {
-  await renderApp({ user: student });
-  const pushId = await waitUntil(async () => (await getRecord('users', student.uid)).pushId);
-
-  await resetDevice();
-  return pushId;
-}
 
 async function requestRevisionInThreeDays(lecturer) {
   await renderApp({ user: lecturer });
@@ -30,11 +21,11 @@ async function requestRevisionInThreeDays(lecturer) {
 
 it('sends the student a push for a revision request', async () => {
   const { student, lecturer } = await createDraftFixture();
-  const pushId = await registerPhone(student);
+  await registerPushId(student);
 
   await requestRevisionInThreeDays(lecturer);
 
-  const push = await waitUntil(async () => (await listRecords('devPushes', { pushId }))[0]);
+  const push = await waitForPush(student, 'status_change');
   expect(push.body).toMatch(/^Research Method needs revision by /);
 });
 

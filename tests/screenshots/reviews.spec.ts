@@ -148,6 +148,10 @@ test('upload states and an ended supervision', async ({ openApp, t }) => {
   await setSupervisionStatus(draft, 'archived');
   await page.getByText(t('supervisions.readOnly.archived')).waitFor();
   await captureScreen(page, 'reviews-read-only');
+
+  await page.goto(`/supervisions/${draft.supervisionId}/chapters/${draft.chapterId}`);
+  await page.getByText(t('reviews.showUnsent')).waitFor();
+  await captureScreen(page, 'reviews-read-only-chapter');
 });
 
 test('notes on a draft', async ({ openApp, t }) => {

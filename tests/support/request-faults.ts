@@ -16,6 +16,10 @@ export function recordRequestUrls() {
   return urls;
 }
 
+export function listChunkIndexes(requestUrls) {
+  return requestUrls.flatMap((url) => url.match(/(?<=chunkIndex=)\d+/) ?? []).map(Number);
+}
+
 /**
  * Fails the next request whose URL or JSON body matches `pattern`. `beforeFailure` runs first, and
  * receives a function that sends the request to the server.

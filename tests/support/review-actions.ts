@@ -1,8 +1,9 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
+import { createDraftFixture } from '@/dev/backend/chapter-fixture';
 import { listRecords } from '@/tests/support/records';
 import { renderApp } from '@/tests/support/render-app';
-import { pressButton, pressControl } from '@/tests/support/screen-actions';
+import { fillField, pressButton, pressControl } from '@/tests/support/screen-actions';
 
 /** Launches the lecturer's app on the chapter's review sheet, and returns its services. */
 export async function openReview({ lecturer, supervisionId, chapterId }, options = {}) {
@@ -11,6 +12,14 @@ export async function openReview({ lecturer, supervisionId, chapterId }, options
 
   await screen.findByText('Send review');
   return services;
+}
+
+/** Opens the review of a new draft and types one note. Returns the draft's fixture. */
+export async function startReview() {
+  const draft = await createDraftFixture();
+  await openReview(draft);
+  await fillField('New note', 'Cite a source.');
+  return draft;
 }
 
 /** Presses Send, after choosing each of `choices`: a decision, then a deadline. */

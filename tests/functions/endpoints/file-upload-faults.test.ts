@@ -3,36 +3,22 @@ import { runRecordTransaction } from '@/functions/src/database/record-transactio
 import { getFileSize, retainFile } from '@/functions/src/files/stored-files';
 import { NetworkError } from '@/lib/network-error';
 import {
+  failNextRequest,
+  listChunkIndexes,
+  recordRequestUrls,
+} from '@/tests/support/request-faults';
+import {
   createRandomFile,
   createUploadFixture,
   hasStoredBytes,
 } from '@/tests/support/upload-fixture';
 import { waitUntil } from '@/tests/support/wait-until';
 
-const originalFetch = globalThis.fetch;
-
-function recordSentChunkIndexes() {
-  const chunkIndexes = [];
-  jest.spyOn(globalThis, 'fetch').mockImplementation((url, options) => {
-    if (options?.method === 'PUT') {
-      chunkIndexes.push(Number(new URL(url).searchParams.get('chunkIndex')));
-    }
-    return originalFetch(url, options);
-  });
-  return chunkIndexes;
-}
-
 async function createInterruptedUpload() {
   const { store, key } = await createUploadFixture();
   const file = createRandomFile(10_000_000);
   const fractions = [];
-  jest.spyOn(globalThis, 'fetch').mockImplementation(async (url, options) => {
-    if (url.endsWith('chunkIndex=9')) {
-      await waitUntil(() => fractions.includes(0.9));
-      throw new TypeError('Network request failed');
-    }
-    return originalFetch(url, options);
-  });
+  failNextRequest(/chunkIndex=9/, () => waitUntil(() => fractions.includes(0.9)));
 
   const upload = store.upload(file, key, (fraction) => fractions.push(fraction));
   await expect(upload).rejects.toBeInstanceOf(NetworkError);
@@ -40,10 +26,7 @@ async function createInterruptedUpload() {
   return { store, key, file };
 }
 
-afterEach(async () => {
-  jest.restoreAllMocks();
-  await closeAllClients();
-});
+afterEach(closeAllClients);
 
 it('holds no complete file after the connection drops at 90%', async () => {
   const { key } = await createInterruptedUpload();
@@ -53,11 +36,11 @@ it('holds no complete file after the connection drops at 90%', async () => {
 
 it('sends only the missing chunk on a retry', async () => {
   const { store, key, file } = await createInterruptedUpload();
-  const chunkIndexes = recordSentChunkIndexes();
+  const requestUrls = recordRequestUrls();
 
   await store.upload(file, key, jest.fn());
 
-  expect(chunkIndexes).toEqual([9]);
+  expect(listChunkIndexes(requestUrls)).toEqual([9]);
   expect(await hasStoredBytes(store, key, file.bytes)).toBe(true);
 });
 
@@ -69,11 +52,11 @@ it.each([
   const file = createRandomFile(1_500_000);
   await store.upload(file, key, jest.fn());
   await runRecordTransaction(async (transaction) => applyCommand(transaction, key));
-  const chunkIndexes = recordSentChunkIndexes();
+  const requestUrls = recordRequestUrls();
 
   await store.upload(file, key, jest.fn());
 
-  expect(chunkIndexes).toEqual([]);
+  expect(listChunkIndexes(requestUrls)).toEqual([]);
 });
 
 it('holds at most 4 MB that is read and unacknowledged', async () => {

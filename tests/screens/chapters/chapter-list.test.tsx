@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { createChapter, createChapterFixture } from '@/dev/backend/chapter-fixture';
 import { createStudent, createSupervisionFixture } from '@/dev/backend/supervision-fixture';
@@ -95,4 +95,17 @@ it('offers the lecturer no way to add a chapter', async () => {
 
   await screen.findByText('Research Method');
   expect(screen.queryByRole('button', { name: 'New chapter' })).not.toBeOnTheScreen();
+});
+
+it('opens a chapter once on a double tap', async () => {
+  const { student } = await createChapterFixture();
+  await renderApp({ user: student, url: '/chapters' });
+  const card = await screen.findByRole('button', { name: 'Research Method' });
+
+  await act(async () => {
+    fireEvent.press(card);
+    fireEvent.press(card);
+  });
+
+  expect(await screen.findAllByText('Drafts', { includeHiddenElements: true })).toHaveLength(1);
 });

@@ -8,6 +8,7 @@ import { listRecords } from '@/tests/support/records';
 import {
   dropNextResponse,
   failNextRequest,
+  listChunkIndexes,
   recordRequestUrls,
 } from '@/tests/support/request-faults';
 import { pressButton } from '@/tests/support/screen-actions';
@@ -34,7 +35,7 @@ async function retryUpload() {
   await pressButton('Retry');
   await screen.findByRole('button', { name: /^Upload version/ });
 
-  return requestUrls.flatMap((url) => url.match(/(?<=chunkIndex=)\d+/) ?? []).map(Number);
+  return listChunkIndexes(requestUrls);
 }
 
 it('has no draft after a failure at 90%, and sends only the last chunk on retry', async () => {

@@ -1,12 +1,13 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { completeChapter, createChapterFixture } from '@/dev/backend/chapter-fixture';
 import { storeFile } from '@/dev/backend/file-fixture';
 import { createFakeFileStore } from '@/dev/fakeFileStore';
-import { pickFile, renderChapter } from '@/tests/support/chapter-screens';
+import { listUnsentKeys, pickFile, renderChapter } from '@/tests/support/chapter-screens';
 import { listRecords } from '@/tests/support/records';
 import { killApp, renderApp } from '@/tests/support/render-app';
-import { pressButton, setOnline } from '@/tests/support/screen-actions';
+import { pressButton, pressControl, setOnline } from '@/tests/support/screen-actions';
+import { setSupervisionStatus } from '@/tests/support/supervision-status';
 import { createRandomFile } from '@/tests/support/upload-fixture';
 
 /** Opens the chapter from the Chapters tab, and starts an upload that stalls at 50%. */
@@ -24,7 +25,7 @@ async function startStalledUpload() {
   await pickFile(services, createRandomFile());
   await screen.findByRole('progressbar', { name: 'Uploading Bab 1.pdf', value: { now: 50 } });
 
-  return { ...fixture, resumeUpload };
+  return { ...fixture, services, resumeUpload };
 }
 
 it('creates no draft for a cancelled upload', async () => {
@@ -45,6 +46,31 @@ it('continues an upload after its screen is closed', async () => {
   resumeUpload();
 
   expect(await screen.findByText('In review')).toBeOnTheScreen();
+});
+
+it('warns of an unfinished upload before signing out', async () => {
+  const { confirmationDialog } = (await startStalledUpload()).services;
+  confirmationDialog.requestConfirmation.mockResolvedValue(false);
+  await pressButton('Back');
+  await pressControl('tab', 'Settings');
+
+  await pressButton('Sign out');
+
+  await waitFor(() =>
+    expect(confirmationDialog.requestConfirmation).toHaveBeenCalledWith(
+      expect.objectContaining({ confirmLabel: 'Delete and sign out' }),
+    ),
+  );
+});
+
+it('discards an interrupted upload after its supervision is archived', async () => {
+  const fixture = await startStalledUpload();
+  await killApp();
+  await setSupervisionStatus(fixture, 'archived');
+
+  await renderChapter(fixture);
+
+  await waitFor(async () => expect(await listUnsentKeys(fixture.student)).toEqual([]));
 });
 
 it('reports an upload that the end of the process interrupted', async () => {

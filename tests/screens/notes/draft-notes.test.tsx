@@ -7,10 +7,10 @@ import {
   uploadDraft,
 } from '@/dev/backend/chapter-fixture';
 import { runCommandAs } from '@/dev/backend/test-user';
-import { getUnsentKey } from '@/lib/storage/storage-keys';
-import { listKeys } from '@/lib/storage/versioned-storage';
-import { renderDraft } from '@/tests/support/chapter-screens';
+import { listUnsentKeys, renderDraft } from '@/tests/support/chapter-screens';
+import { listRecords } from '@/tests/support/records';
 import { killApp } from '@/tests/support/render-app';
+import { dropNextResponse } from '@/tests/support/request-faults';
 import { fillField, pressButton } from '@/tests/support/screen-actions';
 import { setSupervisionStatus } from '@/tests/support/supervision-status';
 
@@ -48,7 +48,7 @@ it('moves a sent reply from the phone into the thread, as typed', async () => {
 
   await screen.findByText('Reply');
   expect(await screen.findByText(body)).toBeOnTheScreen();
-  expect(await listKeys(getUnsentKey(fixture.student.uid))).toEqual([]);
+  expect(await listUnsentKeys(fixture.student)).toEqual([]);
 });
 
 it('restores a half-typed reply after the app is killed', async () => {
@@ -61,6 +61,23 @@ it('restores a half-typed reply after the app is killed', async () => {
   await openNotes(fixture, fixture.lecturer);
 
   expect(await screen.findByLabelText('Your reply')).toHaveDisplayValue('Split by dis');
+});
+
+it('creates one reply when a lost response is retried after a restart', async () => {
+  const fixture = await createNoteFixture();
+  await openNotes(fixture, fixture.student);
+  await pressButton('Reply');
+  await fillField('Your reply', 'By district?');
+  dropNextResponse(/replyToNote/);
+  await pressButton('Send reply');
+  await screen.findByText(/^The server didn't answer/);
+  await killApp();
+  await openNotes(fixture, fixture.student);
+
+  await pressButton('Send reply');
+
+  await screen.findByText('Reply');
+  expect(await listRecords('notes', { parentNoteId: fixture.noteId })).toHaveLength(1);
 });
 
 it('keeps the replies of a note that its author deletes after a confirmation', async () => {

@@ -1,47 +1,29 @@
 import { screen } from '@testing-library/react-native';
+import { disableNetwork } from 'firebase/firestore';
 
 import { createDraftFixture, uploadDraft } from '@/dev/backend/chapter-fixture';
-import { getUnsentKey } from '@/lib/storage/storage-keys';
-import { listKeys } from '@/lib/storage/versioned-storage';
+import { listUnsentKeys, renderChapter } from '@/tests/support/chapter-screens';
 import { listRecords } from '@/tests/support/records';
-import { killApp } from '@/tests/support/render-app';
+import { killApp, renderApp } from '@/tests/support/render-app';
+import { dropNextResponse } from '@/tests/support/request-faults';
 import {
   listChapterNotes,
   openReview,
   pressSendReview,
   sendReview,
+  startReview,
 } from '@/tests/support/review-actions';
-import { fillField, pressButton, pressControl } from '@/tests/support/screen-actions';
-
-async function startReview() {
-  const draft = await createDraftFixture();
-  await openReview(draft);
-  await fillField('New note', 'Cite a source.');
-  return draft;
-}
+import { fillField, pressButton, pressControl, setOnline } from '@/tests/support/screen-actions';
 
 async function restartApp(draft) {
   await killApp();
   await openReview(draft);
 }
 
-/** The server commits the review, and the app receives no response. */
 async function sendWithLostResponse(...choices) {
-  const sendRequest = globalThis.fetch;
-  const fetchSpy = jest.spyOn(globalThis, 'fetch').mockImplementation(async (url, options) => {
-    const response = await sendRequest(url, options);
-    if (String(options?.body).includes('submitReview')) {
-      throw new TypeError('Network request failed');
-    }
-    return response;
-  });
-
-  try {
-    await pressSendReview(...choices);
-    await screen.findByText(/^The server didn't answer/);
-  } finally {
-    fetchSpy.mockRestore();
-  }
+  dropNextResponse(/submitReview/);
+  await pressSendReview(...choices);
+  await screen.findByText(/^The server didn't answer/);
 }
 
 it('restores a half-written review after the app is killed', async () => {
@@ -68,7 +50,7 @@ it.each([
 
   await finishReview();
 
-  expect(await listKeys(getUnsentKey(lecturer.uid))).toEqual([]);
+  expect(await listUnsentKeys(lecturer)).toEqual([]);
 });
 
 it('makes one review when a lost response is retried after a restart', async () => {
@@ -118,4 +100,29 @@ it('sends the same text for the new version after the lecturer continues with it
   expect(await listChapterNotes(draft)).toMatchObject([
     { body: 'Cite a source.', draftVersion: 2 },
   ]);
+});
+
+it('offers to continue a half-written review from its chapter', async () => {
+  const draft = await startReview();
+  await killApp();
+
+  await renderChapter(draft, { user: draft.lecturer });
+
+  expect(await screen.findByRole('button', { name: 'Continue review' })).toBeOnTheScreen();
+});
+
+it('explains offline that the cached drafts lack the newest version', async () => {
+  const draft = await createDraftFixture();
+  await openReview(draft);
+  await screen.findByText('Bab 3.pdf');
+  await killApp();
+  await uploadDraft(draft);
+  const services = await renderApp({ user: draft.lecturer, url: '/reviews' });
+  await screen.findByText('Research Method · v2');
+  await setOnline(services, false);
+  await disableNetwork(services.firebase.firestore);
+
+  await pressButton('Start review');
+
+  expect(await screen.findByText(/^The file from .* hasn't loaded/)).toBeOnTheScreen();
 });
