@@ -1,8 +1,7 @@
 import { isSameDay } from 'date-fns/isSameDay';
 import { startOfMonth } from 'date-fns/startOfMonth';
 import type { ReactNode } from 'react';
-import Calendar from 'react-native-calendars/src/calendar';
-import type { DateData } from 'react-native-calendars/src/types';
+import { Calendar, type DateData } from 'react-native-calendars';
 
 import { DayCell } from '@/components/calendar/day-cell';
 import { Column, Row } from '@/components/ui/flex';
