@@ -6,9 +6,8 @@ function listSlotStarts({
   windows = [wednesdayWindow],
   timeZone = 'Asia/Jakarta',
   now = '2027-01-11T00:00Z',
-  durationMin,
 }) {
-  const slots = listFutureSlots({ timeZone, windows }, Date.parse(now), durationMin);
+  const slots = listFutureSlots({ timeZone, windows }, Date.parse(now));
   return slots.map((slot) => new Date(slot.startAt).toISOString().replace(':00.000', ''));
 }
 
@@ -26,8 +25,10 @@ describe('listFutureSlots', () => {
     expect(listSlotStarts({ now: '2027-01-13T03:30Z' })[0]).toBe('2027-01-13T04:00Z');
   });
 
-  it('omits a start at which durationMin exceeds the window', () => {
-    expect(listSlotStarts({ durationMin: 75 }).slice(0, 2)).toEqual([
+  it('omits a slot that would end after the window', () => {
+    const windows = [{ ...wednesdayWindow, slotDurationMin: 60 }];
+
+    expect(listSlotStarts({ windows }).slice(0, 2)).toEqual([
       '2027-01-13T03:00Z',
       '2027-01-20T03:00Z',
     ]);

@@ -25,31 +25,23 @@ function getTimestampAtMinute(day: TZDate, minute: number): number {
   return date.getTime();
 }
 
-function listWindowSlots(
-  window: OfficeHoursWindow,
-  day: TZDate,
-  durationMin: number,
-): OfficeHoursSlot[] {
-  const { mode, location, videoLink } = window;
+function listWindowSlots(window: OfficeHoursWindow, day: TZDate): OfficeHoursSlot[] {
+  const { slotDurationMin: durationMin, mode, location, videoLink } = window;
+  const durationMs = durationMin * MINUTE_MS;
   const firstStartAt = getTimestampAtMinute(day, window.startMinute);
-  const lastStartAt = getTimestampAtMinute(day, window.endMinute) - durationMin * MINUTE_MS;
-  const stepMs = window.slotDurationMin * MINUTE_MS;
+  const lastStartAt = getTimestampAtMinute(day, window.endMinute) - durationMs;
 
   const slots: OfficeHoursSlot[] = [];
-  for (let startAt = firstStartAt; startAt <= lastStartAt; startAt += stepMs) {
+  for (let startAt = firstStartAt; startAt <= lastStartAt; startAt += durationMs) {
     slots.push({ startAt, durationMin, mode, location, videoLink });
   }
   return slots;
 }
 
-/**
- * Lists the slots of the next `SEARCH_DAY_COUNT` days, earliest first. `durationMin` defaults to
- * each window's `slotDurationMin`, which is always the step between starts.
- */
+/** Lists the slots of the next `SEARCH_DAY_COUNT` days, earliest first. */
 export function listFutureSlots(
   { timeZone, windows }: OfficeHours,
   now: number,
-  durationMin?: number | null,
 ): OfficeHoursSlot[] {
   const today = new TZDate(now, timeZone);
   const days = Array.from({ length: SEARCH_DAY_COUNT }, (_, index) => addDays(today, index));
@@ -57,7 +49,7 @@ export function listFutureSlots(
   const slots = days.flatMap((day) =>
     windows
       .filter((window) => window.weekday === day.getDay())
-      .flatMap((window) => listWindowSlots(window, day, durationMin ?? window.slotDurationMin)),
+      .flatMap((window) => listWindowSlots(window, day)),
   );
 
   return slots

@@ -16,7 +16,6 @@ export const officeHoursCommands = {
   listAvailableSlots: {
     input: z.object({
       supervisionId: recordIdSchema,
-      durationMin: durationMinSchema.nullish(),
       excludedMeetingId: recordIdSchema.nullish(),
     }),
     result: z.object({ availableSlots: z.array(slotSchema) }),

@@ -8,14 +8,14 @@ import { queryMeetingsNear } from '@/functions/src/meetings/meeting-queries';
 
 export async function listAvailableSlots(
   context: CommandContext,
-  { supervisionId, durationMin, excludedMeetingId }: ParsedInput<'listAvailableSlots'>,
+  { supervisionId, excludedMeetingId }: ParsedInput<'listAvailableSlots'>,
 ): Promise<CommandResult<'listAvailableSlots'>> {
   const { transaction, now } = context;
   const supervision = await loadActiveSupervision(context, supervisionId, 'student');
   const { lecturerId, studentId, memberIds } = supervision;
 
   const officeHours = await transaction.getRecord(getCollection('officeHours'), lecturerId);
-  const slots = officeHours ? listFutureSlots(officeHours, now, durationMin) : [];
+  const slots = officeHours ? listFutureSlots(officeHours, now) : [];
 
   const lastSlot = slots.at(-1);
   if (!lastSlot) {
