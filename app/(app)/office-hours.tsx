@@ -20,7 +20,7 @@ export default function OfficeHoursListRoute(): ReactNode {
     <Button
       icon="add"
       label={t('officeHours.add')}
-      onPress={() => router.push('/office-hours/new')}
+      onPress={() => router.navigate('/office-hours/new')}
     />
   );
 

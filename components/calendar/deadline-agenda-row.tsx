@@ -27,7 +27,9 @@ export const DeadlineAgendaRow = memo(function DeadlineAgendaRow({
       startAt={revisionDeadline}
       title={hasName ? counterpartName : chapter.title}
       subtitle={joinMetadata(t('meetings.calendar.deadline'), hasName && chapter.title)}
-      onPress={() => router.push(`/supervisions/${chapter.supervisionId}/chapters/${chapter.id}`)}
+      onPress={() =>
+        router.navigate(`/supervisions/${chapter.supervisionId}/chapters/${chapter.id}`)
+      }
     />
   );
 });

@@ -1,3 +1,4 @@
+import { isSameYear } from 'date-fns/isSameYear';
 import { useState, type ReactNode } from 'react';
 import { Keyboard, StyleSheet } from 'react-native';
 
@@ -10,6 +11,7 @@ import { Touchable } from '@/components/ui/touchable';
 import { SPACING } from '@/constants/theme';
 import { useServices } from '@/contexts/services-context';
 import { useDateFormat } from '@/hooks/use-date-format';
+import { useNow } from '@/hooks/use-now';
 import type { DateTimePickerProps } from '@/lib/services';
 
 interface DateTimeFieldProps
@@ -27,9 +29,11 @@ export function DateTimeField({
   const { DateTimePicker } = useServices();
   const { formatTimestamp } = useDateFormat();
   const [isOpen, setIsOpen] = useState(false);
+  const now = useNow();
 
   const isDate = pickerProps.mode === 'date';
-  const formattedValue = formatTimestamp(pickerProps.value, isDate ? 'weekdayDate' : 'time');
+  const dateStyle = isSameYear(pickerProps.value, now) ? 'weekdayDate' : 'dateYear';
+  const formattedValue = formatTimestamp(pickerProps.value, isDate ? dateStyle : 'time');
 
   function openPicker(): void {
     Keyboard.dismiss();

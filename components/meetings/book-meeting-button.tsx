@@ -8,7 +8,7 @@ import type { Supervision } from '@/domain/supervisions/supervision';
 
 interface BookMeetingButtonProps {
   supervision?: Supervision;
-  variant?: 'filled' | 'text';
+  variant?: 'filled' | 'outlined' | 'text';
 }
 
 /** Renders nothing unless the current user is the student of an active `supervision`. */
@@ -24,7 +24,7 @@ export function BookMeetingButton({ supervision, variant }: BookMeetingButtonPro
       variant={variant}
       icon={variant === 'text' ? undefined : 'add'}
       label={t('meetings.book')}
-      onPress={() => router.push(`/supervisions/${supervision.id}/meetings/new`)}
+      onPress={() => router.navigate(`/supervisions/${supervision.id}/meetings/new`)}
     />
   );
 }

@@ -26,13 +26,16 @@ function MeetingSkeleton(): ReactNode {
 
 /** Resolves the route's `supervisionId` and `meetingId`, and shows a fallback until both are found. */
 export function MeetingRoute({ requiredRole, children }: MeetingRouteProps): ReactNode {
-  const { meetingId } = useLocalSearchParams<{ meetingId: string }>();
-  const { status, data: meeting } = useMeeting(meetingId);
+  const { supervisionId, meetingId } = useLocalSearchParams<{
+    supervisionId: string;
+    meetingId: string;
+  }>();
+  const { status, data: meeting } = useMeeting(supervisionId, meetingId);
 
   return (
     <SupervisionRoute requiredRole={requiredRole}>
       {(supervision) =>
-        meeting?.supervisionId === supervision.id ? (
+        meeting ? (
           children(meeting, supervision)
         ) : (
           <FallbackScreen status={status} skeleton={<MeetingSkeleton />} />

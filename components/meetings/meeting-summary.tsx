@@ -10,6 +10,9 @@ import { useTheme } from '@/contexts/theme-context';
 import type { Meeting } from '@/domain/meetings/meeting';
 import { useMeetingFormat } from '@/hooks/meetings/use-meeting-format';
 import { useDateFormat } from '@/hooks/use-date-format';
+import { useNow } from '@/hooks/use-now';
+import { joinMetadata } from '@/lib/format-text';
+import { selectSummaryDateStyle } from '@/lib/meetings/summary-date-style';
 
 interface MeetingSummaryProps {
   meeting: Meeting;
@@ -28,11 +31,14 @@ export function MeetingSummary({
 }: MeetingSummaryProps): ReactNode {
   const { colors } = useTheme();
   const { formatTimestamp } = useDateFormat();
-  const { formatDayAndTimeRange, formatVenue } = useMeetingFormat();
+  const { formatTimeRange, formatVenue } = useMeetingFormat();
+  const now = useNow();
+
+  const dateStyle = selectSummaryDateStyle(meeting, now);
 
   return (
     <Row>
-      <Column aria-hidden style={[styles.dateTile, { backgroundColor: colors.surfaceTinted }]}>
+      <Column style={[styles.dateTile, { backgroundColor: colors.surfaceTinted }]}>
         <Text variant="overline" color="primary">
           {formatTimestamp(meeting.startAt, 'weekday')}
         </Text>
@@ -44,9 +50,12 @@ export function MeetingSummary({
         <Text variant="cardTitle" numberOfLines={2}>
           {title ?? meeting.agenda}
         </Text>
-        <Text variant="metadata">{formatDayAndTimeRange(meeting)}</Text>
-        <Text variant="metadata" numberOfLines={1}>
-          {formatVenue(meeting)}
+        <Text variant="metadata" numberOfLines={3}>
+          {joinMetadata(
+            dateStyle && formatTimestamp(meeting.startAt, dateStyle),
+            formatTimeRange(meeting),
+            formatVenue(meeting),
+          )}
         </Text>
         {hasStatus && <MeetingStatusBadge meeting={meeting} />}
       </Column>

@@ -34,8 +34,8 @@ function NextMeetingCard({ supervision }: { supervision: Supervision }): ReactNo
       <MeetingSummary meeting={meeting} hasStatus={meeting.status === 'requested'} hasChevron />
     </Card>
   ) : (
-    <Card variant="inset" style={styles.emptyCard}>
-      <Row justify="space-between">
+    <Card variant="inset" padding="xxs">
+      <Row justify="space-between" style={styles.emptyRow}>
         <Text color="foregroundMuted">{t('meetings.nothingPlanned')}</Text>
         <BookMeetingButton supervision={supervision} variant="text" />
       </Row>
@@ -54,7 +54,7 @@ export function NextMeetingSection({ supervision }: { supervision: Supervision }
           variant="text"
           label={t('common.seeAll')}
           accessibleLabel={t('meetings.seeAll')}
-          onPress={() => router.push(`/supervisions/${supervision.id}/meetings`)}
+          onPress={() => router.navigate(`/supervisions/${supervision.id}/meetings`)}
         />
       </SectionHeading>
       <NextMeetingCard supervision={supervision} />
@@ -63,5 +63,5 @@ export function NextMeetingSection({ supervision }: { supervision: Supervision }
 }
 
 const styles = StyleSheet.create({
-  emptyCard: { justifyContent: 'center', minHeight: SIZES.control, paddingVertical: SPACING.xxs },
+  emptyRow: { minHeight: SIZES.touchTarget, paddingHorizontal: SPACING.md },
 });

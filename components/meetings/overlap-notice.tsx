@@ -21,7 +21,7 @@ interface OverlapNoticeProps {
 export function OverlapNotice({ supervisionId, meetingId }: OverlapNoticeProps): ReactNode {
   const { t } = useTranslation();
   const { formatDayAndTimeRange } = useMeetingFormat();
-  const meeting = useMeeting(meetingId).data;
+  const meeting = useMeeting(supervisionId, meetingId).data;
   const [startAt, durationMin] = useWatch<MeetingFormValues, ['startAt', 'durationMin']>({
     name: ['startAt', 'durationMin'],
   });

@@ -47,10 +47,12 @@ export function UpcomingMeetings({ supervision, isReadOnly }: UpcomingMeetingsPr
           title={t('meetings.list.noUpcomingTitle')}
           message={t(`meetings.list.noUpcomingMessage.${isReadOnly ? 'readOnly' : role}`)}
         >
-          {role === 'student' ? (
-            <BookMeetingButton supervision={supervision} />
-          ) : (
-            <Button label={t('officeHours.open')} onPress={() => router.push('/office-hours')} />
+          <BookMeetingButton supervision={supervision} />
+          {role === 'lecturer' && !isReadOnly && (
+            <Button
+              label={t('officeHours.open')}
+              onPress={() => router.navigate('/office-hours')}
+            />
           )}
         </Placeholder>
       }

@@ -31,7 +31,7 @@ export const WindowCard = memo(function WindowCard({ window }: WindowCardProps):
   });
 
   return (
-    <Card onPress={() => router.push(`/office-hours/${getWindowKey(window)}`)}>
+    <Card onPress={() => router.navigate(`/office-hours/${getWindowKey(window)}`)}>
       <Row>
         <IconTile icon={MODE_ICONS[window.mode]} />
         <Column fill>

@@ -17,6 +17,7 @@ import { useAction } from '@/hooks/use-action';
 import { useCommand } from '@/hooks/use-command';
 import { useConfirmation } from '@/hooks/use-confirmation';
 import { useUnsavedFormGuard } from '@/hooks/use-unsaved-form-guard';
+import { assertOnline } from '@/lib/connectivity';
 import { signalSuccess } from '@/lib/feedback';
 import {
   findWindowListError,
@@ -56,6 +57,8 @@ export function WindowFormSheet({ schedule, editedWindow }: WindowFormSheetProps
   const submission = useAction(saveWindows, { errorDisplay: 'inline' });
 
   const deletion = useAction(async () => {
+    assertOnline();
+
     const isConfirmed = await requestConfirmation({
       title: t('officeHours.deleteTitle'),
       message: t('officeHours.deleteMessage'),

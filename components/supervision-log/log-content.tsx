@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { BookMeetingButton } from '@/components/meetings/book-meeting-button';
 import { ExportLogButton } from '@/components/supervision-log/export-log-button';
 import { LogProgressCard } from '@/components/supervision-log/log-progress-card';
 import { LogEntryRow, UnsignedMeetingRow } from '@/components/supervision-log/log-rows';
@@ -15,10 +16,10 @@ import { SkeletonBlock, SkeletonRows } from '@/components/ui/skeleton';
 import { TILE_SIZES } from '@/constants/theme';
 import { useCurrentUser } from '@/contexts/session-context';
 import type { Supervision } from '@/domain/supervisions/supervision';
-import { useSupervisionLogEntries } from '@/hooks/supervision-log/use-log-entries';
+import { useLogEntries } from '@/hooks/supervision-log/use-log-entries';
 import { useLiveQuery } from '@/hooks/use-live-query';
 import { listUnsignedMeetings } from '@/lib/supervision-log/list-unsigned-meetings';
-import { getDoneMeetingsQuery } from '@/lib/supervision-log/log-queries';
+import { getSupervisionRecordsQuery } from '@/lib/supervisions/supervision-queries';
 
 function LogSkeleton(): ReactNode {
   return (
@@ -40,18 +41,12 @@ function EmptyLogPlaceholder({ supervision }: { supervision: Supervision }): Rea
       title={t('supervisionLog.emptyTitle')}
       message={t(`supervisionLog.emptyMessages.${variant}`)}
     >
-      {variant === 'student' && (
-        <Button
-          variant="outlined"
-          label={t('meetings.book')}
-          onPress={() => router.push(`/supervisions/${supervision.id}/meetings/new`)}
-        />
-      )}
+      <BookMeetingButton supervision={supervision} variant="outlined" />
       {variant === 'lecturer' && (
         <Button
           variant="outlined"
           label={t('supervisionLog.addConsultation')}
-          onPress={() => router.push(`/supervisions/${supervision.id}/log/new`)}
+          onPress={() => router.navigate(`/supervisions/${supervision.id}/log/new`)}
         />
       )}
     </Placeholder>
@@ -59,8 +54,8 @@ function EmptyLogPlaceholder({ supervision }: { supervision: Supervision }): Rea
 }
 
 export function LogContent({ supervision }: { supervision: Supervision }): ReactNode {
-  const { status, data: logEntries } = useSupervisionLogEntries(supervision.id);
-  const doneMeetings = useLiveQuery(getDoneMeetingsQuery(supervision.id));
+  const { status, data: logEntries } = useLogEntries(supervision.id);
+  const meetings = useLiveQuery(getSupervisionRecordsQuery('meetings', supervision.id));
 
   if (!logEntries) {
     return (
@@ -71,7 +66,7 @@ export function LogContent({ supervision }: { supervision: Supervision }): React
   }
 
   // The count and the export need only the entries, so they do not wait for the meetings.
-  const unsignedMeetings = listUnsignedMeetings(doneMeetings.data ?? [], logEntries);
+  const unsignedMeetings = listUnsignedMeetings(meetings.data ?? [], logEntries);
   const rows = [
     ...unsignedMeetings.map((meeting) => (
       <UnsignedMeetingRow key={meeting.id} meeting={meeting} supervision={supervision} />
@@ -83,10 +78,10 @@ export function LogContent({ supervision }: { supervision: Supervision }): React
       .reverse(),
   ];
 
-  const fallback = doneMeetings.data ? (
+  const fallback = meetings.data ? (
     <EmptyLogPlaceholder supervision={supervision} />
   ) : (
-    <QueryFallback status={doneMeetings.status} />
+    <QueryFallback status={meetings.status} />
   );
 
   return (

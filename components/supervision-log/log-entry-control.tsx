@@ -9,11 +9,12 @@ import { Text } from '@/components/ui/text';
 import { ICON_SIZES } from '@/constants/theme';
 import type { Meeting } from '@/domain/meetings/meeting';
 import { isMeetingDone } from '@/domain/meetings/meeting-transitions';
-import type { LogEntry } from '@/domain/supervision-log/log-entry';
 import type { Supervision } from '@/domain/supervisions/supervision';
 import { useCanEditLog } from '@/hooks/supervision-log/use-can-edit-log';
-import { useDeleteLogEntry } from '@/hooks/supervision-log/use-delete-log-entry';
-import { useLogEntries } from '@/hooks/supervision-log/use-log-entries';
+import {
+  useDeleteLogEntry,
+  type LogEntryReference,
+} from '@/hooks/supervision-log/use-delete-log-entry';
 import { useAction } from '@/hooks/use-action';
 import { useCommand } from '@/hooks/use-command';
 import { signalSuccess } from '@/lib/feedback';
@@ -46,7 +47,7 @@ function CreateLogEntryButton({ meeting, supervision }: LogEntryControlProps): R
   );
 }
 
-function DeleteLogEntryButton({ logEntry }: { logEntry: LogEntry }): ReactNode {
+function DeleteLogEntryButton({ logEntry }: { logEntry: LogEntryReference }): ReactNode {
   const { t } = useTranslation();
   const deletion = useDeleteLogEntry();
 
@@ -66,15 +67,15 @@ function DeleteLogEntryButton({ logEntry }: { logEntry: LogEntry }): ReactNode {
 export function LogEntryControl({ meeting, supervision }: LogEntryControlProps): ReactNode {
   const { t } = useTranslation();
   const canEditLog = useCanEditLog(supervision);
-  const logEntries = useLogEntries().data;
 
-  if (!logEntries || !isMeetingDone(meeting)) {
+  if (!isMeetingDone(meeting)) {
     return null;
   }
 
   // The buttons have keys so that a recycled list row does not inherit a pending action.
-  const logEntry = logEntries.find(({ meetingId }) => meetingId === meeting.id);
-  if (logEntry) {
+  if (meeting.logEntryId !== null) {
+    const logEntry = { id: meeting.logEntryId, meetingId: meeting.id, heldAt: meeting.startAt };
+
     return (
       <Row justify="space-between" wrap>
         <Row gap="xs">

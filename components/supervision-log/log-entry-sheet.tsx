@@ -13,7 +13,7 @@ import { TILE_SIZES } from '@/constants/theme';
 import type { Supervision } from '@/domain/supervisions/supervision';
 import { useCanEditLog } from '@/hooks/supervision-log/use-can-edit-log';
 import { useDeleteLogEntry } from '@/hooks/supervision-log/use-delete-log-entry';
-import { useSupervisionLogEntries } from '@/hooks/supervision-log/use-log-entries';
+import { useLogEntries } from '@/hooks/supervision-log/use-log-entries';
 import { useDateFormat } from '@/hooks/use-date-format';
 import { joinMetadata } from '@/lib/format-text';
 import { navigateBack } from '@/lib/navigation';
@@ -39,7 +39,7 @@ export function LogEntrySheet({ supervision, logEntryId }: LogEntrySheetProps): 
   const { formatTimestamp, formatDayAndTime } = useDateFormat();
   const navigation = useNavigation();
   const canEditLog = useCanEditLog(supervision);
-  const { status, data: logEntries } = useSupervisionLogEntries(supervision.id);
+  const { status, data: logEntries } = useLogEntries(supervision.id);
 
   const deletion = useDeleteLogEntry(() => {
     if (navigation.isFocused()) {
@@ -50,7 +50,7 @@ export function LogEntrySheet({ supervision, logEntryId }: LogEntrySheetProps): 
   const logEntry = logEntries?.find(({ id }) => id === logEntryId);
   if (!logEntry) {
     // The listener can report the deletion before the command returns and closes the sheet.
-    return deletion.isPending ? null : <FallbackScreen status={status} />;
+    return <FallbackScreen status={deletion.isPending ? 'loading' : status} />;
   }
 
   const { meetingId, heldAt, topic, advice, signedAt } = logEntry;

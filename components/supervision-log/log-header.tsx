@@ -20,12 +20,12 @@ export function LogHeader({ supervision }: { supervision: Supervision }): ReactN
           <IconAction
             icon="options-outline"
             label={t('supervisionLog.changeRequiredCount')}
-            onPress={() => router.push(`/supervisions/${supervision.id}/log/required-count`)}
+            onPress={() => router.navigate(`/supervisions/${supervision.id}/log/required-count`)}
           />
           <IconAction
             icon="add"
             label={t('supervisionLog.addConsultation')}
-            onPress={() => router.push(`/supervisions/${supervision.id}/log/new`)}
+            onPress={() => router.navigate(`/supervisions/${supervision.id}/log/new`)}
           />
         </>
       )}

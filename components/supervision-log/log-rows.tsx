@@ -15,6 +15,7 @@ import type { LogEntry } from '@/domain/supervision-log/log-entry';
 import type { Supervision } from '@/domain/supervisions/supervision';
 import { useDateFormat } from '@/hooks/use-date-format';
 import { joinMetadata } from '@/lib/format-text';
+import { openMeeting } from '@/lib/meetings/meeting-navigation';
 
 interface RowSummaryProps {
   topic: string;
@@ -55,7 +56,7 @@ export const LogEntryRow = memo(function LogEntryRow({
 
   return (
     <>
-      <Touchable onPress={() => router.push(`/supervisions/${supervisionId}/log/${id}`)}>
+      <Touchable onPress={() => router.navigate(`/supervisions/${supervisionId}/log/${id}`)}>
         <Row gap="sm">
           <Text variant="bodyStrong" color="foregroundMuted" style={styles.rowNumber}>
             {rowNumber}
@@ -76,13 +77,13 @@ export const UnsignedMeetingRow = memo(function UnsignedMeetingRow({
   supervision,
 }: UnsignedMeetingRowProps): ReactNode {
   const { t } = useTranslation();
-  const { id, agenda, startAt, mode } = meeting;
+  const { agenda, startAt, mode } = meeting;
 
   return (
     <>
       <Row gap="sm">
         <Column fill>
-          <Touchable onPress={() => router.push(`/supervisions/${supervision.id}/meetings/${id}`)}>
+          <Touchable onPress={() => openMeeting(meeting)}>
             <RowSummary topic={agenda} heldAt={startAt} detail={t(`meetings.mode.${mode}`)} />
           </Touchable>
         </Column>

@@ -4,11 +4,11 @@ import { useTranslation } from 'react-i18next';
 
 import { ShortcutCard } from '@/components/ui/shortcut-card';
 import type { Supervision } from '@/domain/supervisions/supervision';
-import { useSupervisionLogEntries } from '@/hooks/supervision-log/use-log-entries';
+import { useLogEntries } from '@/hooks/supervision-log/use-log-entries';
 
 export function LogShortcut({ supervision }: { supervision: Supervision }): ReactNode {
   const { t } = useTranslation();
-  const logEntries = useSupervisionLogEntries(supervision.id).data;
+  const logEntries = useLogEntries(supervision.id).data;
   const requiredCount = supervision.requiredLogEntryCount;
 
   return (
@@ -20,7 +20,7 @@ export function LogShortcut({ supervision }: { supervision: Supervision }): Reac
           ? t('supervisionLog.progressSummary', { signedCount: logEntries.length, requiredCount })
           : t('supervisionLog.requiredSummary', { requiredCount })
       }
-      onPress={() => router.push(`/supervisions/${supervision.id}/log`)}
+      onPress={() => router.navigate(`/supervisions/${supervision.id}/log`)}
     />
   );
 }

@@ -29,5 +29,7 @@ export interface Meeting extends SupervisionRecord, MeetingFields {
   status: MeetingStatus;
   declineReason: string | null;
   minutes: string | null;
+  /** Null until the lecturer signs the done meeting. */
+  logEntryId: string | null;
   updatedAt: number;
 }

@@ -13,10 +13,10 @@ export interface CalendarEntries {
   entriesByDay: EntriesByDay;
 }
 
-/** The open meetings, `extraMeetings` and deadlines of one supervision or, by default, of all. */
+/** The open meetings, `doneMeetings` and deadlines of one supervision or, by default, of all. */
 export function useCalendarEntries(
   supervisionId?: string,
-  extraMeetings?: Meeting[],
+  doneMeetings?: Meeting[],
 ): CalendarEntries {
   const openMeetings = useOpenMeetings();
   const chapters = useActiveChapters();
@@ -25,7 +25,7 @@ export function useCalendarEntries(
   return {
     status: combineQueryStates({ openMeetings, chapters }).status,
     entriesByDay: groupEntriesByDay(
-      filterBySupervision(mergeMeetings(openMeetings.data, extraMeetings), supervisionId),
+      filterBySupervision(mergeMeetings(openMeetings.data, doneMeetings), supervisionId),
       filterBySupervision(chapters.data ?? [], supervisionId),
       now,
     ),

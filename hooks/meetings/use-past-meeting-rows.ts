@@ -9,7 +9,7 @@ import { buildPastRows, type MeetingListRow } from '@/lib/meetings/meeting-rows'
 export function usePastMeetingRows(supervisionId?: string): PagedRecords<MeetingListRow> {
   const { state, pagination } = usePagedQuery(getClosedMeetingsQuery(supervisionId));
   const openMeetings = useOpenMeetings(supervisionId).data ?? [];
-  const unsignedMeetings = useUnsignedMeetings(supervisionId).data ?? [];
+  const unsignedMeetings = useUnsignedMeetings(supervisionId);
   const now = useNow();
 
   const hasOlderPages = pagination.hasNextPage || pagination.lastPageStatus !== 'ready';

@@ -1,18 +1,13 @@
 import type { LogEntry } from '@/domain/supervision-log/log-entry';
 import { useLiveQuery } from '@/hooks/use-live-query';
 import { mapQueryState, type QueryState } from '@/lib/cache/live-query';
-import { LOG_ENTRIES_QUERY } from '@/lib/supervision-log/log-queries';
-
-/** The entries of every supervision of the account, unordered. */
-export function useLogEntries(): QueryState<LogEntry[]> {
-  return useLiveQuery(LOG_ENTRIES_QUERY);
-}
+import { getSupervisionRecordsQuery } from '@/lib/supervisions/supervision-queries';
 
 /** The entries of one supervision, oldest first. */
-export function useSupervisionLogEntries(supervisionId: string): QueryState<LogEntry[]> {
-  return mapQueryState(useLogEntries(), (logEntries) =>
-    logEntries
-      .filter((logEntry) => logEntry.supervisionId === supervisionId)
-      .sort((a, b) => a.heldAt - b.heldAt || a.signedAt - b.signedAt),
+export function useLogEntries(supervisionId: string): QueryState<LogEntry[]> {
+  const state = useLiveQuery(getSupervisionRecordsQuery('logEntries', supervisionId));
+
+  return mapQueryState(state, (logEntries) =>
+    [...logEntries].sort((a, b) => a.heldAt - b.heldAt || a.signedAt - b.signedAt),
   );
 }

@@ -6,19 +6,19 @@ import { formatDayKey } from '@/lib/calendar/day-key';
 type MeetingReference = Pick<Meeting, 'id' | 'supervisionId'>;
 
 export function openMeeting({ id, supervisionId }: MeetingReference): void {
-  router.push(`/supervisions/${supervisionId}/meetings/${id}`);
+  router.navigate(`/supervisions/${supervisionId}/meetings/${id}`);
 }
 
 export function openMeetingSheet(
   { id, supervisionId }: MeetingReference,
   sheetName: 'edit' | 'decline' | 'minutes',
 ): void {
-  router.push(`/supervisions/${supervisionId}/meetings/${id}/${sheetName}`);
+  router.navigate(`/supervisions/${supervisionId}/meetings/${id}/${sheetName}`);
 }
 
 export function openMonthView(day: number, supervisionId?: string): void {
   const date = formatDayKey(day);
-  router.push({
+  router.navigate({
     pathname: '/calendar',
     params: supervisionId === undefined ? { date } : { date, supervisionId },
   });

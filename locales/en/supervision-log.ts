@@ -44,7 +44,7 @@ export const supervisionLog = {
     futureDate: "That date hasn't come yet. Check the date and time on this phone.",
   },
   pdf: {
-    heading: 'Final Project Supervision Card',
+    heading: 'Thesis Supervision Card',
     student: 'Student',
     studentIdNumber: 'Student number',
     lecturer: 'Supervisor',

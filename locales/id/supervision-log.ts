@@ -47,7 +47,7 @@ export const supervisionLog: IndonesianTranslations<typeof english> = {
     futureDate: 'Tanggal itu belum tiba. Periksa tanggal dan jam di ponsel ini.',
   },
   pdf: {
-    heading: 'Kartu Bimbingan Tugas Akhir',
+    heading: 'Kartu Bimbingan Skripsi',
     student: 'Mahasiswa',
     studentIdNumber: 'NIM',
     lecturer: 'Dosen pembimbing',

@@ -1,6 +1,8 @@
 import { addDays } from 'date-fns/addDays';
 
+import { cancelMeeting, createRequestedMeeting } from '@/dev/backend/meeting-fixture';
 import { runCommandAs } from '@/dev/backend/test-user';
+import { DAY_MS, HOUR_MS } from '@/domain/time';
 
 /** The instant of `time` in Jakarta, `dayOffset` days from today there. */
 export function getJakartaTimestamp(dayOffset, time) {
@@ -28,4 +30,14 @@ export function saveOfficeHours(lecturer, windows, timeZone = 'Asia/Jakarta') {
       ...window,
     })),
   });
+}
+
+/** The meetings start in the future. Their agendas read `Meeting N`, from N=1 for the latest. */
+export async function createCancelledMeetings(fixture, meetingCount) {
+  const latestStartAt = Date.now() + DAY_MS + meetingCount * HOUR_MS;
+
+  for (let index = 0; index < meetingCount; index += 1) {
+    const fields = { startAt: latestStartAt - index * HOUR_MS, agenda: `Meeting ${index + 1}` };
+    await cancelMeeting(fixture, await createRequestedMeeting(fixture, fields));
+  }
 }

@@ -29,7 +29,7 @@ function MeetingsTab({ supervision }: { supervision?: Supervision }): ReactNode 
             <IconAction
               icon="time-outline"
               label={t('officeHours.title')}
-              onPress={() => router.push('/office-hours')}
+              onPress={() => router.navigate('/office-hours')}
             />
           )}
           <NotificationBell />

@@ -27,6 +27,7 @@ export async function createMeeting(
     status: 'requested',
     declineReason: null,
     minutes: null,
+    logEntryId: null,
     updatedAt: context.now,
   };
   await assertTimeAvailable(context, meeting);

@@ -46,12 +46,7 @@ export async function assertTimeAvailable(
     throw new CommandError(
       'meeting_overlap',
       `startAt=${startAt}, endAt=${endAt} overlaps meetingId=${overlappingMeeting.id}`,
-      {
-        meetingId: overlappingMeeting.id,
-        startAt: overlappingMeeting.startAt,
-        endAt: overlappingMeeting.endAt,
-        status: overlappingMeeting.status,
-      },
+      { meetingId: overlappingMeeting.id },
     );
   }
 }

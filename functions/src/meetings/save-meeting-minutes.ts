@@ -9,7 +9,6 @@ import {
   publishMeetingEvent,
 } from '@/functions/src/meetings/meeting-events';
 import { writeMeetingChanges } from '@/functions/src/meetings/write-meeting-changes';
-import { loadMeetingLogEntry } from '@/functions/src/supervision-log/load-meeting-log-entry';
 
 export async function saveMeetingMinutes(
   context: CommandContext,
@@ -23,11 +22,11 @@ export async function saveMeetingMinutes(
     return;
   }
 
-  const logEntry = await loadMeetingLogEntry(context, meeting.id);
-
   writeMeetingChanges(context, meeting, { minutes });
-  if (logEntry) {
-    context.transaction.updateRecord(getCollection('logEntries'), logEntry.id, { advice: minutes });
+  if (meeting.logEntryId !== null) {
+    context.transaction.updateRecord(getCollection('logEntries'), meeting.logEntryId, {
+      advice: minutes,
+    });
   }
 
   const key = minutes ? 'meetingMinutesSaved' : 'meetingMinutesDeleted';

@@ -10,7 +10,7 @@ import type { CommandContext } from '@/functions/src/commands/command-context';
 import { getCollection } from '@/functions/src/database/collections';
 import { loadMeeting } from '@/functions/src/meetings/load-meeting';
 import { assertMeetingState } from '@/functions/src/meetings/meeting-assertions';
-import { loadMeetingLogEntry } from '@/functions/src/supervision-log/load-meeting-log-entry';
+import { writeMeetingChanges } from '@/functions/src/meetings/write-meeting-changes';
 import { publishLogEvent } from '@/functions/src/supervision-log/publish-log-event';
 
 function writeLogEntry(
@@ -39,20 +39,22 @@ export async function createLogEntry(
   const { meeting, supervision } = await loadMeeting(context, meetingId, 'lecturer');
   assertMeetingState(meeting, isMeetingDone, context.now);
 
-  const existingEntry = await loadMeetingLogEntry(context, meetingId);
-  if (existingEntry) {
+  if (meeting.logEntryId !== null) {
     throw new CommandError(
       'already_exists',
-      `meetingId=${meetingId} already has logEntryId=${existingEntry.id}`,
+      `meetingId=${meetingId} already has logEntryId=${meeting.logEntryId}`,
     );
   }
 
-  return writeLogEntry(context, supervision, {
+  const { logEntryId } = writeLogEntry(context, supervision, {
     meetingId,
     heldAt: meeting.startAt,
     topic: meeting.agenda,
     advice: meeting.minutes,
   });
+  writeMeetingChanges(context, meeting, { logEntryId });
+
+  return { logEntryId };
 }
 
 export async function createUnplannedLogEntry(

@@ -37,6 +37,7 @@ it('stores a booking as requested', async () => {
     status: 'requested',
     declineReason: null,
     minutes: null,
+    logEntryId: null,
     updatedAt: BOOKED_AT,
   });
 });
@@ -78,13 +79,13 @@ it('rejects a virtual meeting without a link', async () => {
 
 describe('overlap', () => {
   it('identifies the overlapping meeting in the error details', async () => {
-    const { id, startAt, endAt } = await createApprovedMeeting(fixture, BOOKING);
+    const { id } = await createApprovedMeeting(fixture, BOOKING);
 
     const booking = bookMeeting({ startAt: START_AT - 15 * MINUTE_MS });
 
     await expect(booking).rejects.toMatchObject({
       reason: 'meeting_overlap',
-      details: { meetingId: id, startAt, endAt, status: 'approved' },
+      details: { meetingId: id },
     });
   });
 

@@ -41,6 +41,12 @@ describe('createLogEntry', () => {
     ]);
   });
 
+  it('stores logEntryId on the meeting', async () => {
+    const { logEntryId } = await runAsLecturer('createLogEntry', { meetingId });
+
+    expect(await getRecord('meetings', meetingId)).toMatchObject({ logEntryId });
+  });
+
   it('notifies the student with a reference to the log', async () => {
     await runAsLecturer('createLogEntry', { meetingId });
 
@@ -79,6 +85,15 @@ describe('saveMeetingMinutes', () => {
 });
 
 describe('deleteLogEntry', () => {
+  it('deletes an entry that has no meeting', async () => {
+    const fields = { supervisionId, heldAt: START_AT, topic: 'Title' };
+    const { logEntryId } = await runAsLecturer('createUnplannedLogEntry', fields);
+
+    await runAsLecturer('deleteLogEntry', { logEntryId });
+
+    expect(await listRecords('logEntries')).toEqual([]);
+  });
+
   it('allows a new entry for the meeting', async () => {
     const firstEntry = await runAsLecturer('createLogEntry', { meetingId });
 

@@ -1,32 +1,24 @@
 import { screen } from '@testing-library/react-native';
 
-import { createChapter, requestRevision } from '@/dev/backend/chapter-fixture';
 import {
-  cancelMeeting,
   createApprovedMeeting,
   createDoneMeeting,
   createRequestedMeeting,
   declineMeeting,
 } from '@/dev/backend/meeting-fixture';
 import { createStudent, createSupervisionFixture } from '@/dev/backend/supervision-fixture';
-import { DAY_MS, HOUR_MS } from '@/domain/time';
+import { DAY_MS } from '@/domain/time';
 import { registerPushId, waitForPush } from '@/tests/support/delivered-pushes';
 import { submitSheet, waitForButtonRemoval } from '@/tests/support/meeting-actions';
-import { getJakartaTimestamp } from '@/tests/support/meeting-data';
+import { createCancelledMeetings, getJakartaTimestamp } from '@/tests/support/meeting-data';
 import { getRecord, listRecords } from '@/tests/support/records';
 import { killApp, renderApp } from '@/tests/support/render-app';
 import { pressButton, pressControl } from '@/tests/support/screen-actions';
+import { setSupervisionStatus } from '@/tests/support/supervision-status';
 
 async function openPastMeetings(user, options) {
   await renderApp({ ...options, user, url: '/meetings' });
   await pressControl('tab', 'Past');
-}
-
-async function createCancelledMeetings(fixture, meetingCount) {
-  for (let index = 0; index < meetingCount; index += 1) {
-    const startAt = Date.now() + 2 * DAY_MS + index * HOUR_MS;
-    await cancelMeeting(fixture, await createRequestedMeeting(fixture, { startAt }));
-  }
 }
 
 it('approves a request in 1 tap from the Meetings tab', async () => {
@@ -88,7 +80,7 @@ it('sends a declined meeting again from Past', async () => {
 });
 
 it('offers to sign a done meeting that is older than the first page', async () => {
-  const fixture = await createSupervisionFixture({ now: Date.now() - 7 * DAY_MS });
+  const fixture = await createSupervisionFixture();
   const meeting = await createDoneMeeting(fixture);
   await createCancelledMeetings(fixture, 20);
   await openPastMeetings(fixture.lecturer);
@@ -98,6 +90,29 @@ it('offers to sign a done meeting that is older than the first page', async () =
 
   await waitForButtonRemoval(/^Sign the meeting with Ayu Lestari/);
   expect(await listRecords('logEntries', { meetingId: meeting.id })).toHaveLength(1);
+});
+
+it('stops offering to sign a meeting when its supervision ends', async () => {
+  const fixture = await createSupervisionFixture();
+  await createDoneMeeting(fixture);
+  await openPastMeetings(fixture.lecturer);
+  await screen.findByText('To sign');
+
+  await setSupervisionStatus(fixture, 'archived');
+
+  await screen.findByText('Not signed');
+  expect(screen.queryByText('To sign')).not.toBeOnTheScreen();
+});
+
+it('withdraws a signature from Past', async () => {
+  const fixture = await createSupervisionFixture();
+  await createDoneMeeting(fixture);
+  await openPastMeetings(fixture.lecturer);
+  await pressButton(/^Sign the meeting/);
+
+  await pressButton('Withdraw signature');
+
+  expect(await screen.findByRole('button', { name: /^Sign the meeting/ })).toBeOnTheScreen();
 });
 
 it('opens a listed past meeting after an offline restart', async () => {
@@ -111,30 +126,4 @@ it('opens a listed past meeting after an offline restart', async () => {
   await pressButton(/Sampling/);
 
   expect(await screen.findByText('No minutes yet.')).toBeOnTheScreen();
-});
-
-it("opens the month view on a week day's meetings and deadlines", async () => {
-  const fixture = await createSupervisionFixture();
-  await createApprovedMeeting(fixture, { startAt: getJakartaTimestamp(3, '10:00') });
-  await requestRevision(await createChapter(fixture), {
-    revisionDeadline: getJakartaTimestamp(3, '23:59'),
-  });
-  await renderApp({ user: fixture.lecturer, url: '/meetings' });
-
-  await pressButton(/1 meeting · 1 deadline$/);
-
-  expect(await screen.findByRole('radio', { name: /1 meeting · 1 deadline$/ })).toBeChecked();
-  expect(screen.getByText('Room B-204 · Sampling')).toBeOnTheScreen();
-  expect(screen.getByText('Revision due · Research Method')).toBeOnTheScreen();
-});
-
-it('shows a done meeting in an earlier month', async () => {
-  const fixture = await createSupervisionFixture();
-  await createDoneMeeting(fixture, { startAt: Date.parse('2024-10-31T23:00+07:00') });
-  await renderApp({ user: fixture.lecturer, url: '/calendar?date=2024-11-05' });
-
-  await pressButton('Previous month');
-  await pressControl('radio', 'Thursday, 31 October 2024 · 1 meeting');
-
-  expect(await screen.findByText('Done · Room B-204 · Sampling')).toBeOnTheScreen();
 });

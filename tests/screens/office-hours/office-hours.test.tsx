@@ -5,13 +5,13 @@ import { pickFieldTime, submitSheet } from '@/tests/support/meeting-actions';
 import { getJakartaTimestamp, saveOfficeHours } from '@/tests/support/meeting-data';
 import { getRecord } from '@/tests/support/records';
 import { renderApp } from '@/tests/support/render-app';
-import { fillField, pressButton, pressControl } from '@/tests/support/screen-actions';
+import { fillField, pressButton, pressControl, setOnline } from '@/tests/support/screen-actions';
 
 async function openOfficeHours(windows, timeZone) {
   const lecturer = await createLecturer();
   await saveOfficeHours(lecturer, windows, timeZone);
-  await renderApp({ user: lecturer, url: '/office-hours' });
-  return lecturer;
+  const services = await renderApp({ user: lecturer, url: '/office-hours' });
+  return { lecturer, services };
 }
 
 it('adds a first window that ends at midnight', async () => {
@@ -29,7 +29,7 @@ it('adds a first window that ends at midnight', async () => {
 });
 
 it('edits one window and keeps the other windows and their time zone', async () => {
-  const lecturer = await openOfficeHours([{ weekday: 1 }, { weekday: 3 }], 'Asia/Makassar');
+  const { lecturer } = await openOfficeHours([{ weekday: 1 }, { weekday: 3 }], 'Asia/Makassar');
 
   await pressButton(/^Wednesday/);
   await pickFieldTime('From', getJakartaTimestamp(0, '08:00'));
@@ -61,6 +61,17 @@ it('deletes a window', async () => {
   await submitSheet('Delete these hours');
 
   expect(await screen.findByText('No office hours yet')).toBeOnTheScreen();
+});
+
+it('refuses an offline deletion before the confirmation', async () => {
+  const { services } = await openOfficeHours([{ weekday: 1 }]);
+  await pressButton(/^Monday/);
+  await setOnline(services, false);
+
+  await pressButton('Delete these hours');
+
+  await screen.findByText("You're offline. Connect and try again.");
+  expect(services.confirmationDialog.requestConfirmation).not.toHaveBeenCalled();
 });
 
 it('is unavailable to a student', async () => {

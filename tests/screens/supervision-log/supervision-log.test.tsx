@@ -1,11 +1,13 @@
-import { screen } from '@testing-library/react-native';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { createDoneMeeting } from '@/dev/backend/meeting-fixture';
 import { createSupervisionFixture } from '@/dev/backend/supervision-fixture';
 import { runCommandAs } from '@/dev/backend/test-user';
 import { DAY_MS } from '@/domain/time';
 import { killApp, renderApp } from '@/tests/support/render-app';
-import { fillField, pickDateTime, pressButton } from '@/tests/support/screen-actions';
+import { failNextRequest } from '@/tests/support/request-faults';
+import { fillField, pickDateTime, pressButton, setOnline } from '@/tests/support/screen-actions';
 
 /** Creates a supervision with one signed and one unsigned done meeting. */
 async function createLogFixture() {
@@ -25,6 +27,10 @@ async function openLog(fixture, role, { isOnline } = {}) {
 
   await screen.findByText('Data augmentation');
   return services;
+}
+
+async function readStorageText() {
+  return JSON.stringify(await AsyncStorage.multiGet(await AsyncStorage.getAllKeys()));
 }
 
 it('does not count an unsigned meeting, and offers a student no way to sign', async () => {
@@ -50,6 +56,53 @@ it('stops counting a meeting whose signature is withdrawn', async () => {
   await pressButton('Withdraw signature');
 
   expect(await screen.findByText('0 of 8')).toBeOnTheScreen();
+});
+
+it('can close an entry while the response to its withdrawal is pending', async () => {
+  await openLog(await createLogFixture(), 'lecturer');
+  failNextRequest(/deleteLogEntry/, (sendRequest) =>
+    sendRequest().then(() => new Promise(() => {})),
+  );
+  await pressButton('Related work');
+  await pressButton('Withdraw signature');
+  await waitFor(() => expect(screen.queryByText('Signed in the app')).not.toBeOnTheScreen());
+
+  await pressButton('Close');
+
+  expect(await screen.findByText('0 of 8')).toBeOnTheScreen();
+});
+
+it('refuses an offline withdrawal before the confirmation', async () => {
+  const services = await openLog(await createLogFixture(), 'lecturer');
+  await pressButton('Related work');
+  await setOnline(services, false);
+
+  await pressButton('Withdraw signature');
+
+  await screen.findByText("You're offline. Connect and try again.");
+  expect(services.confirmationDialog.requestConfirmation).not.toHaveBeenCalled();
+});
+
+it("loads no other student's entries for a student's Dashboard", async () => {
+  const { lecturer, supervisionId } = await createLogFixture();
+  const otherFixture = await createSupervisionFixture({ lecturer });
+  const otherMeeting = await createDoneMeeting(otherFixture, { agenda: 'Survey design' });
+  await runCommandAs(lecturer, 'createLogEntry', { meetingId: otherMeeting.id });
+
+  await renderApp({ user: lecturer, url: `/supervisions/${supervisionId}` });
+
+  await waitFor(async () => expect(await readStorageText()).toContain('Related work'));
+  expect(await readStorageText()).not.toContain('Survey design');
+});
+
+it('shows the year of a picked date outside the current year', async () => {
+  await openLog(await createLogFixture(), 'lecturer');
+  await pressButton('Add a consultation');
+  await pressButton(/^Date/);
+
+  await pickDateTime(Date.parse('2025-03-03T12:00+07:00'));
+
+  expect(await screen.findByRole('button', { name: 'Date, 3 Mar 2025' })).toBeOnTheScreen();
 });
 
 it('adds an unplanned consultation on a past date', async () => {
