@@ -48,7 +48,7 @@ export function Sheet({ title, size = 'full', footer, children }: SheetProps): R
       <Animated.View
         role="dialog"
         aria-modal
-        aria-label={title}
+        aria-label={title ?? t('common.appName')}
         onAccessibilityEscape={navigateBack}
         style={[
           styles.sheet,
