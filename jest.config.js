@@ -60,7 +60,7 @@ module.exports = {
   workerIdleMemoryLimit: '1GB',
   projects: [
     createNodeProject('unit', ['{constants,dev,domain,functions,lib,locales}/**/*.test.ts']),
-    createNodeProject('rules', ['tests/rules/**/*.test.ts']),
+    createNodeProject('rules', ['tests/rules/**/*.test.ts'], ['setup-retries.ts']),
     createNodeProject(
       'commands',
       ['tests/functions/{commands,jobs}/**/*.test.ts'],

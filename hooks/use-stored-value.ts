@@ -24,6 +24,8 @@ export function useStoredValue<Value>(storageKey: string): StoredValue<Value> {
   });
 
   function setValue(value: Value | null): void {
+    // A read that is still pending would overwrite the new value.
+    void queryClient.cancelQueries({ queryKey, exact: true });
     queryClient.setQueryData(queryKey, value);
     saveValue(storageKey, value).catch((error) => crashReporter.reportError(error));
   }

@@ -20,6 +20,7 @@ const FIREBASE_ERROR_KEYS: Record<string, TranslationKey> = {
   'auth/network-request-failed': 'errors.offline',
   'auth/too-many-requests': 'errors.tooManyAttempts',
   'auth/user-disabled': 'errors.accountDisabled',
+  unavailable: 'errors.unreachable',
   'functions/unauthenticated': 'errors.unauthenticated',
 };
 

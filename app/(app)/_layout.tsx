@@ -3,6 +3,7 @@ import { use, type ReactNode } from 'react';
 
 import { CurrentUserContext } from '@/contexts/session-context';
 import { useAccountSync } from '@/hooks/accounts/use-account-sync';
+import { useOrphanedWorkCleanup } from '@/hooks/chapters/use-orphaned-work-cleanup';
 import { useMessageQueueFlush } from '@/hooks/chat/use-message-queue-flush';
 import { useNotificationListeners } from '@/hooks/notifications/use-notification-listeners';
 import { isSheetRoute } from '@/lib/navigation';
@@ -22,21 +23,30 @@ const SHEET_OPTIONS = {
   contentStyle: { backgroundColor: 'transparent' },
 } as const;
 
-function SignedInStack(): ReactNode {
+/** A component of its own, so that its updates do not render the navigator. */
+function BackgroundTasks(): ReactNode {
   useAccountSync();
   useMessageQueueFlush();
   useNotificationListeners();
+  useOrphanedWorkCleanup();
 
-  return (
-    <Stack
-      screenOptions={({ route }) => (isSheetRoute(route.name) ? SHEET_OPTIONS : SCREEN_OPTIONS)}
-    >
-      <Stack.Screen name="(tabs)" />
-    </Stack>
-  );
+  return null;
 }
 
 export default function SignedInLayout(): ReactNode {
   // On sign-out the group renders once more before its guard removes it.
-  return use(CurrentUserContext) && <SignedInStack />;
+  if (!use(CurrentUserContext)) {
+    return null;
+  }
+
+  return (
+    <>
+      <Stack
+        screenOptions={({ route }) => (isSheetRoute(route.name) ? SHEET_OPTIONS : SCREEN_OPTIONS)}
+      >
+        <Stack.Screen name="(tabs)" />
+      </Stack>
+      <BackgroundTasks />
+    </>
+  );
 }

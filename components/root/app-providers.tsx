@@ -1,10 +1,12 @@
 import { focusManager, QueryClientProvider } from '@tanstack/react-query';
+import { useFonts } from 'expo-font';
 import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { useEffect, useState, useSyncExternalStore, type ReactNode } from 'react';
 import { I18nextProvider } from 'react-i18next';
 import { AppState } from 'react-native';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 
+import { ICON_FONT } from '@/components/ui/icon';
 import { useServices } from '@/contexts/services-context';
 import { SessionContext } from '@/contexts/session-context';
 import { ThemeProvider } from '@/contexts/theme-context';
@@ -29,7 +31,8 @@ function RuntimeProviders({
       <I18nextProvider i18n={i18n}>
         <ThemeProvider initialThemeMode={themeMode}>
           <SessionContext value={session}>
-            <KeyboardProvider>{children}</KeyboardProvider>
+            {/* On iOS, preloading shows the keyboard over the splash screen. */}
+            <KeyboardProvider preload={false}>{children}</KeyboardProvider>
           </SessionContext>
         </ThemeProvider>
       </I18nextProvider>
@@ -40,6 +43,7 @@ function RuntimeProviders({
 /** Holds the splash screen while the phone's storage is read; it never waits for the network. */
 export function AppProviders({ children }: { children: ReactNode }): ReactNode {
   const services = useServices();
+  const [isFontLoaded, fontError] = useFonts(ICON_FONT);
   const [runtime, setRuntime] = useState<AppRuntime | null>(null);
 
   useEffect(() => {
@@ -55,5 +59,6 @@ export function AppProviders({ children }: { children: ReactNode }): ReactNode {
     return () => subscription.remove();
   }, []);
 
-  return runtime && <RuntimeProviders runtime={runtime}>{children}</RuntimeProviders>;
+  const isReady = runtime !== null && (isFontLoaded || fontError !== null);
+  return isReady && <RuntimeProviders runtime={runtime}>{children}</RuntimeProviders>;
 }

@@ -5,6 +5,7 @@ import { Column, Row } from '@/components/ui/flex';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { decodeFieldError } from '@/domain/field-error';
+import { useAnnouncement } from '@/hooks/use-announcement';
 
 export interface FieldProps {
   label: string;
@@ -16,12 +17,14 @@ export interface FieldProps {
 export function FieldError({ error }: { error: string }): ReactNode {
   const { t } = useTranslation();
   const { translationKey, limit } = decodeFieldError(error);
+  const message = t(translationKey, { limit, defaultValue: t('validation.invalid') });
+  useAnnouncement(message);
 
   return (
-    <Row role="alert" aria-live="polite" gap="xs" align="flex-start">
+    <Row role="alert" gap="xs" align="flex-start">
       <Icon name="alert-circle" size="sm" color="danger" />
       <Text variant="metadata" color="danger">
-        {t(translationKey, { limit, defaultValue: t('validation.invalid') })}
+        {message}
       </Text>
     </Row>
   );

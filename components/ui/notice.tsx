@@ -7,6 +7,7 @@ import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { RADII, SPACING } from '@/constants/theme';
 import { useTheme } from '@/contexts/theme-context';
+import { useAnnouncement } from '@/hooks/use-announcement';
 
 interface NoticeProps extends StatusStyle {
   title?: string;
@@ -19,10 +20,7 @@ export function Notice({ variant, icon, title, message, children }: NoticeProps)
   const { colors } = useTheme();
 
   return (
-    <Row
-      aria-live="polite"
-      style={[styles.notice, { backgroundColor: colors[`${variant}Container`] }]}
-    >
+    <Row style={[styles.notice, { backgroundColor: colors[`${variant}Container`] }]}>
       <Icon name={icon} size={title ? 'lg' : 'md'} color={variant} />
       <Column fill align="flex-start">
         {title !== undefined && (
@@ -43,6 +41,8 @@ export function Notice({ variant, icon, title, message, children }: NoticeProps)
 
 /** A form's failed submission. Renders nothing without a message. */
 export function ErrorNotice({ message }: { message: string | null }): ReactNode {
+  useAnnouncement(message);
+
   return message !== null && <Notice variant="danger" icon="alert-circle" message={message} />;
 }
 

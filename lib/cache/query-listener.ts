@@ -37,7 +37,7 @@ function createAccessFilter(collectionName: CollectionName, uid: string): QueryC
   }
 }
 
-function buildQuery(firestore: Firestore, uid: string, definition: QueryDefinition): Query {
+export function buildQuery(firestore: Firestore, uid: string, definition: QueryDefinition): Query {
   const constraints = [createAccessFilter(definition.collection, uid)];
 
   for (const filter of definition.filters ?? []) {

@@ -1,8 +1,12 @@
-import { collection, getDocsFromServer, query, where, type Firestore } from 'firebase/firestore';
+import { getDocsFromServer, type Firestore } from 'firebase/firestore';
 
 import type { SupervisionRecord } from '@/domain/supervisions/supervision';
+import { buildQuery } from '@/lib/cache/query-listener';
 import { getUnsentKey } from '@/lib/storage/storage-keys';
 import { deleteKeys, listKeys } from '@/lib/storage/versioned-storage';
+import { getSupervisionRecordsQuery } from '@/lib/supervisions/supervision-queries';
+
+type RecordCollection = 'chapters' | 'notes';
 
 function getKeyPrefix(uid: string): string {
   return getUnsentKey(uid, 'records/');
@@ -11,7 +15,7 @@ function getKeyPrefix(uid: string): string {
 /** The key of unsent work that can be opened only while `record` exists. */
 export function getRecordUnsentKey(
   uid: string,
-  collectionName: 'chapters' | 'notes',
+  collectionName: RecordCollection,
   record: SupervisionRecord,
   name: string,
 ): string {
@@ -20,16 +24,11 @@ export function getRecordUnsentKey(
 
 async function isOrphanedKey(firestore: Firestore, uid: string, key: string): Promise<boolean> {
   const segments = key.slice(getKeyPrefix(uid).length).split('/');
-  const [collectionName = '', supervisionId, recordId] = segments;
+  const [collectionName, supervisionId, recordId] = segments as [RecordCollection, string, string];
+  const definition = getSupervisionRecordsQuery(collectionName, supervisionId);
 
   // Reading the document gives permission-denied for a deleted record and an expired session alike.
-  const snapshot = await getDocsFromServer(
-    query(
-      collection(firestore, collectionName),
-      where('memberIds', 'array-contains', uid),
-      where('supervisionId', '==', supervisionId),
-    ),
-  );
+  const snapshot = await getDocsFromServer(buildQuery(firestore, uid, definition));
 
   return snapshot.docs.every(({ id }) => id !== recordId);
 }

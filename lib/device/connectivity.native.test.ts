@@ -32,6 +32,12 @@ it('reports the first state and then only changes', () => {
   expect(collectOnlineStates(states)).toEqual([false, true, false]);
 });
 
+it('reports a switch of network as a reconnection', () => {
+  const states = ['wifi', 'cellular'].map((type) => ({ isConnected: true, type }));
+
+  expect(collectOnlineStates(states)).toEqual([true, false, true]);
+});
+
 it.each([{ isConnected: null }, { isConnected: true, isInternetReachable: false }])(
   'treats %j as online',
   (state) => {

@@ -17,15 +17,22 @@ export function createConnectivity(): Connectivity {
   return {
     addListener(listener) {
       let wasOnline: boolean | undefined;
+      let previousType: string | undefined;
 
       // NetInfo also emits when only a detail, such as the signal strength, has changed.
-      return NetInfo.addEventListener(({ isConnected }) => {
+      return NetInfo.addEventListener(({ isConnected, type }) => {
         const isOnline = isConnected ?? true;
 
         if (isOnline !== wasOnline) {
-          wasOnline = isOnline;
           listener(isOnline);
+        } else if (isOnline && type !== previousType) {
+          // A switch between Wi-Fi and cellular breaks open connections with no offline event.
+          listener(false);
+          listener(true);
         }
+
+        wasOnline = isOnline;
+        previousType = type;
       });
     },
   };

@@ -49,6 +49,6 @@ export const auth = {
   signOutMessage:
     "Downloaded files will be removed from this phone. You'll need a connection to sign in again.",
   signOutUnsentMessage:
-    "This phone has messages or reviews that you haven't sent. Signing out deletes them.",
+    "This phone has messages, reviews or uploads that you haven't sent. Signing out deletes them.",
   discardAndSignOut: 'Delete and sign out',
 };

@@ -52,6 +52,6 @@ export const auth: IndonesianTranslations<typeof english> = {
   signOutMessage:
     'Berkas unduhan akan dihapus dari ponsel ini. Anda perlu koneksi untuk masuk lagi.',
   signOutUnsentMessage:
-    'Ada pesan atau tinjauan yang belum terkirim di ponsel ini. Semuanya akan terhapus jika Anda keluar.',
+    'Ada pesan, tinjauan, atau unggahan yang belum terkirim di ponsel ini. Semuanya akan terhapus jika Anda keluar.',
   discardAndSignOut: 'Hapus dan keluar',
 };

@@ -6,12 +6,10 @@ import { SelectedSupervisionTab } from '@/components/supervisions/selected-super
 import { FallbackScreen } from '@/components/ui/fallback-screen';
 import { TabHeader } from '@/components/ui/header';
 import { useCurrentUser } from '@/contexts/session-context';
-import { useOrphanedWorkCleanup } from '@/hooks/chapters/use-orphaned-work-cleanup';
 
 export default function ChaptersTabRoute(): ReactNode {
   const { t } = useTranslation();
   const { role } = useCurrentUser();
-  useOrphanedWorkCleanup();
 
   if (role !== 'student') {
     return <FallbackScreen status="ready" />;

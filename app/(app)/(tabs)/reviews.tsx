@@ -8,14 +8,12 @@ import { FallbackScreen } from '@/components/ui/fallback-screen';
 import { TabHeader } from '@/components/ui/header';
 import { Screen } from '@/components/ui/screen';
 import { useCurrentUser } from '@/contexts/session-context';
-import { useOrphanedWorkCleanup } from '@/hooks/chapters/use-orphaned-work-cleanup';
 import { useReviewQueue } from '@/hooks/reviews/use-review-queue';
 
 export default function ReviewQueueRoute(): ReactNode {
   const { t } = useTranslation();
   const { role } = useCurrentUser();
   const { status, data: queue } = useReviewQueue();
-  useOrphanedWorkCleanup();
 
   if (role !== 'lecturer') {
     return <FallbackScreen status="ready" />;
