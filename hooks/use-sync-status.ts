@@ -1,4 +1,4 @@
-import { useSyncExternalStore } from 'react';
+import { useDeferredValue, useSyncExternalStore } from 'react';
 
 import { useSession } from '@/contexts/session-context';
 import { useIsOnline } from '@/hooks/use-is-online';
@@ -8,6 +8,8 @@ import type { SyncStatus } from '@/lib/cache/sync-tracker';
 export function useSyncStatus(): SyncStatus {
   const { syncTracker } = useSession().liveQueries;
   const status = useSyncExternalStore(syncTracker.addListener, syncTracker.getStatus);
+  // A screen's listeners start after its first render.
+  const deferredStatus = useDeferredValue(status, 'loading');
 
-  return useIsOnline() ? status : 'offline';
+  return useIsOnline() ? deferredStatus : 'offline';
 }

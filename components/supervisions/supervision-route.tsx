@@ -19,6 +19,9 @@ export function SupervisionRoute({ requiredRole, children }: SupervisionRoutePro
   const { role } = useCurrentUser();
   const { status, data: supervision } = useSupervision(supervisionId);
 
-  const isAllowed = requiredRole === undefined || requiredRole === role;
-  return supervision && isAllowed ? children(supervision) : <FallbackScreen status={status} />;
+  if (requiredRole && requiredRole !== role) {
+    return <FallbackScreen status="forbidden" />;
+  }
+
+  return supervision ? children(supervision) : <FallbackScreen status={status} />;
 }

@@ -11,7 +11,7 @@ import { navigateBack } from '@/lib/navigation';
 
 export interface QueryFallbackProps {
   /** `ready` stands for a query that has loaded and does not hold the requested record. */
-  status: QueryState<unknown>['status'];
+  status: QueryState<unknown>['status'] | 'forbidden';
   /** Blocks in the shape of the content. Defaults to a list of cards. */
   skeleton?: ReactNode;
 }
@@ -46,6 +46,7 @@ export function QueryFallback({ status, skeleton }: QueryFallbackProps): ReactNo
         </Placeholder>
       );
     case 'ready':
+    case 'forbidden':
       return <UnavailablePlaceholder />;
   }
 }

@@ -12,7 +12,7 @@ export default function ChaptersTabRoute(): ReactNode {
   const { role } = useCurrentUser();
 
   if (role !== 'student') {
-    return <FallbackScreen status="ready" />;
+    return <FallbackScreen status="forbidden" />;
   }
 
   return (

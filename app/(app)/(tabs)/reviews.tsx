@@ -16,7 +16,7 @@ export default function ReviewQueueRoute(): ReactNode {
   const { status, data: queue } = useReviewQueue();
 
   if (role !== 'lecturer') {
-    return <FallbackScreen status="ready" />;
+    return <FallbackScreen status="forbidden" />;
   }
 
   const count = queue?.length ?? 0;

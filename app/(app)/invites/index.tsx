@@ -6,5 +6,5 @@ import { useCurrentUser } from '@/contexts/session-context';
 
 export default function InvitesRoute(): ReactNode {
   const { role } = useCurrentUser();
-  return role === 'lecturer' ? <InvitesScreen /> : <FallbackScreen status="ready" />;
+  return role === 'lecturer' ? <InvitesScreen /> : <FallbackScreen status="forbidden" />;
 }

@@ -13,7 +13,7 @@ export default function NewInviteRoute(): ReactNode {
   const createInviteCode = useCommand('createInviteCode');
 
   if (role !== 'lecturer') {
-    return <FallbackScreen status="ready" />;
+    return <FallbackScreen status="forbidden" />;
   }
 
   return (

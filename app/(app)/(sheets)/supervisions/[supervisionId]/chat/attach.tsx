@@ -11,7 +11,7 @@ export default function AttachDraftRoute(): ReactNode {
         supervision.status === 'active' ? (
           <DraftPickerSheet supervision={supervision} />
         ) : (
-          <FallbackScreen status="ready" />
+          <FallbackScreen status="forbidden" />
         )
       }
     </SupervisionRoute>
