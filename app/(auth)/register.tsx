@@ -1,5 +1,5 @@
 import { Redirect } from 'expo-router';
-import { use, useState, type ReactNode } from 'react';
+import { use, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AuthPage, returnToSignIn } from '@/components/auth/auth-page';
@@ -14,10 +14,10 @@ import { useRegistration } from '@/hooks/accounts/use-registration';
 export default function RegisterRoute(): ReactNode {
   const { t } = useTranslation();
   const hasAccount = use(SessionContext) !== null;
-  const [hadAccountOnMount] = useState(hasAccount);
   const registration = useRegistration();
 
-  if (hadAccountOnMount) {
+  // A pending sign-in can complete after this screen has opened.
+  if (hasAccount && !registration.hasStarted) {
     return <Redirect href="/finish-registration" />;
   }
 

@@ -4,8 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { DeadlineAgendaRow } from '@/components/calendar/deadline-agenda-row';
 import { MeetingAgendaRow } from '@/components/meetings/meeting-agenda-row';
 import { Card } from '@/components/ui/card';
-import { QueryFallback } from '@/components/ui/query-fallback';
-import { SkeletonRows } from '@/components/ui/skeleton';
+import { SectionFallback } from '@/components/ui/query-fallback';
 import { Text } from '@/components/ui/text';
 import type { QueryState } from '@/lib/cache/live-query';
 import type { CalendarEntry } from '@/lib/calendar/calendar-entries';
@@ -25,7 +24,7 @@ export function DayAgenda({ status, entries, hasNames }: DayAgendaProps): ReactN
         <Text color="foregroundMuted">{t('meetings.calendar.emptyDay')}</Text>
       </Card>
     ) : (
-      <QueryFallback status={status} skeleton={<SkeletonRows rowCount={1} />} />
+      <SectionFallback status={status} />
     );
   }
 

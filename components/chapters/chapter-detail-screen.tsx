@@ -19,6 +19,7 @@ import { useCurrentUser } from '@/contexts/session-context';
 import type { Chapter } from '@/domain/chapters/chapter';
 import type { Supervision } from '@/domain/supervisions/supervision';
 import { useDraftVersions } from '@/hooks/drafts/use-draft-versions';
+import { useDisambiguatingLecturerName } from '@/hooks/supervisions/use-disambiguating-lecturer-name';
 import { joinMetadata } from '@/lib/format-text';
 
 interface ChapterDetailScreenProps {
@@ -29,6 +30,7 @@ interface ChapterDetailScreenProps {
 export function ChapterDetailScreen({ supervision, chapter }: ChapterDetailScreenProps): ReactNode {
   const { t } = useTranslation();
   const { role } = useCurrentUser();
+  const lecturerName = useDisambiguatingLecturerName(supervision);
   const { status, data: versions } = useDraftVersions(chapter);
 
   const mode = supervision.status === 'active' ? role : 'readOnly';
@@ -40,7 +42,7 @@ export function ChapterDetailScreen({ supervision, chapter }: ChapterDetailScree
 
   const subtitle = joinMetadata(
     t('chapters.number', { chapterNumber: chapter.order + 1 }),
-    role === 'lecturer' && supervision.studentName,
+    role === 'lecturer' ? supervision.studentName : lecturerName,
   );
 
   return (

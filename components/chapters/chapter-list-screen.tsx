@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import { ChapterCard } from '@/components/chapters/chapter-card';
 import { ChapterListActions } from '@/components/chapters/chapter-list-actions';
@@ -10,14 +9,13 @@ import { ReadOnlyNotice } from '@/components/supervisions/read-only-notice';
 import { Column } from '@/components/ui/flex';
 import type { DetailHeader } from '@/components/ui/header';
 import { QueryFallback } from '@/components/ui/query-fallback';
-import { RecordList } from '@/components/ui/record-list';
 import { Screen } from '@/components/ui/screen';
 import { ScrollContent } from '@/components/ui/scroll-content';
-import { SPACING } from '@/constants/theme';
 import { useCurrentUser } from '@/contexts/session-context';
 import type { Supervision } from '@/domain/supervisions/supervision';
 import { useCanEditChapters } from '@/hooks/chapters/use-can-edit-chapters';
 import { useChapters } from '@/hooks/chapters/use-chapters';
+import { useDisambiguatingLecturerName } from '@/hooks/supervisions/use-disambiguating-lecturer-name';
 import { formatChapterProgress } from '@/lib/chapters/format-chapter';
 import { joinMetadata } from '@/lib/format-text';
 
@@ -30,11 +28,12 @@ interface ChapterListScreenProps {
 export function ChapterListScreen({ supervision, Header }: ChapterListScreenProps): ReactNode {
   const { t } = useTranslation();
   const { role } = useCurrentUser();
+  const lecturerName = useDisambiguatingLecturerName(supervision);
   const canEdit = useCanEditChapters(supervision);
   const { status, data: chapters = [] } = useChapters(supervision);
 
   const subtitle = joinMetadata(
-    role === 'lecturer' && supervision.studentName,
+    role === 'lecturer' ? supervision.studentName : lecturerName,
     chapters.length > 0 && formatChapterProgress(t, chapters),
   );
 
@@ -46,37 +45,30 @@ export function ChapterListScreen({ supervision, Header }: ChapterListScreenProp
     </Header>
   );
 
-  if (chapters.length === 0) {
-    return (
-      <Screen header={header}>
-        <ScrollContent>
-          <ReadOnlyNotice supervision={supervision} />
-          {status === 'ready' ? (
-            <NoChaptersPlaceholder supervision={supervision} />
-          ) : (
-            <QueryFallback status={status} />
-          )}
-        </ScrollContent>
-      </Screen>
+  const fallback =
+    status === 'ready' ? (
+      <NoChaptersPlaceholder supervision={supervision} />
+    ) : (
+      <QueryFallback status={status} />
     );
-  }
 
   return (
     <Screen header={header}>
-      <RecordList
-        data={chapters}
-        renderItem={({ item }) => <ChapterCard chapter={item} />}
-        ListHeaderComponent={
-          <Column gap="lg" style={styles.listHeader}>
-            <ReadOnlyNotice supervision={supervision} />
+      <ScrollContent gap="xl">
+        <ReadOnlyNotice supervision={supervision} />
+        {chapters.length > 0 ? (
+          <>
             <ChapterProgressBar chapters={chapters} />
-          </Column>
-        }
-      />
+            <Column gap="md">
+              {chapters.map((chapter) => (
+                <ChapterCard key={chapter.id} chapter={chapter} />
+              ))}
+            </Column>
+          </>
+        ) : (
+          fallback
+        )}
+      </ScrollContent>
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  listHeader: { paddingBottom: SPACING.xl },
-});

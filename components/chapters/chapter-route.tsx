@@ -1,5 +1,6 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { SupervisionRoute } from '@/components/supervisions/supervision-route';
 import { FallbackScreen } from '@/components/ui/fallback-screen';
@@ -7,6 +8,7 @@ import type { Role } from '@/domain/accounts/user';
 import type { Chapter } from '@/domain/chapters/chapter';
 import type { Supervision } from '@/domain/supervisions/supervision';
 import { useChapters } from '@/hooks/chapters/use-chapters';
+import { useMarkReadOnView } from '@/hooks/notifications/use-record-notifications';
 import { useIsDeleting } from '@/hooks/use-screen-record-deletion';
 
 interface ChapterRouteProps {
@@ -19,13 +21,22 @@ function ChapterResolver({
   supervision,
   children,
 }: Pick<ChapterRouteProps, 'children'> & { supervision: Supervision }): ReactNode {
+  const { t } = useTranslation();
   const { chapterId } = useLocalSearchParams<{ chapterId: string }>();
   const { status, data: chapters } = useChapters(supervision);
   const isDeleting = useIsDeleting(chapterId);
 
   const chapter = chapters?.find(({ id }) => id === chapterId);
+  useMarkReadOnView('chapter', chapter?.id);
+  useMarkReadOnView('draft', chapter?.newestDraft?.id);
+
   if (!chapter) {
-    return <FallbackScreen status={isDeleting ? 'loading' : status} />;
+    return (
+      <FallbackScreen
+        title={t('chapters.fallbackTitle')}
+        status={isDeleting ? 'loading' : status}
+      />
+    );
   }
 
   return children(chapter, supervision);

@@ -26,6 +26,7 @@ export function DraftUploadControls({ chapter }: { chapter: Chapter }): ReactNod
       <>
         <ErrorNotice message={start.errorMessage} />
         <Button
+          variant={chapter.status === 'completed' ? 'outlined' : 'filled'}
           icon="cloud-upload-outline"
           label={t('drafts.uploadVersion', { version: chapter.nextDraftVersion })}
           isBusy={start.isPending}

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ChapterSummary } from '@/components/chapters/chapter-summary';
 import { NoChaptersPlaceholder } from '@/components/chapters/no-chapters-placeholder';
+import { RecipientLabel } from '@/components/supervisions/recipient-label';
 import { Card } from '@/components/ui/card';
 import { FallbackScreen } from '@/components/ui/fallback-screen';
 import { Column } from '@/components/ui/flex';
@@ -36,6 +37,7 @@ export function DraftUploadSheet({ supervision }: { supervision: Supervision }):
       size="compact"
       footer={<ErrorNotice message={start.errorMessage} />}
     >
+      <RecipientLabel supervision={supervision} />
       {chapters.length === 0 ? (
         <NoChaptersPlaceholder supervision={supervision} />
       ) : (

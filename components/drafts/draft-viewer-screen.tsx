@@ -19,6 +19,7 @@ import type { Supervision } from '@/domain/supervisions/supervision';
 import { useCanEditChapters } from '@/hooks/chapters/use-can-edit-chapters';
 import { useDraft } from '@/hooks/drafts/use-draft';
 import { useShareFile } from '@/hooks/files/use-share-file';
+import { useMarkReadOnView } from '@/hooks/notifications/use-record-notifications';
 import { joinMetadata } from '@/lib/format-text';
 
 const SHARE_ICON = Platform.OS === 'android' ? 'share-social-outline' : 'share-outline';
@@ -34,9 +35,10 @@ export function DraftViewerScreen({ supervision, draftId }: DraftViewerScreenPro
   const canEdit = useCanEditChapters(supervision);
   const sharing = useShareFile();
   const { status, data } = useDraft(supervision, draftId);
+  useMarkReadOnView('draft', data?.draft.id);
 
   if (!data) {
-    return <FallbackScreen status={status} />;
+    return <FallbackScreen title={t('drafts.fallbackTitle')} status={status} />;
   }
 
   const { chapter, draft } = data;

@@ -3,8 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { InviteCard } from '@/components/invites/invite-card';
 import { Card } from '@/components/ui/card';
-import { QueryFallback } from '@/components/ui/query-fallback';
-import { SkeletonRows } from '@/components/ui/skeleton';
+import { SectionFallback } from '@/components/ui/query-fallback';
 import { Text } from '@/components/ui/text';
 import { usePendingInvites } from '@/hooks/invites/use-pending-invites';
 
@@ -13,7 +12,7 @@ export function PendingInvites(): ReactNode {
   const { status, data: invites } = usePendingInvites();
 
   if (!invites) {
-    return <QueryFallback status={status} skeleton={<SkeletonRows rowCount={1} />} />;
+    return <SectionFallback status={status} />;
   }
 
   if (invites.length === 0) {

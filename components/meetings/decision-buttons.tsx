@@ -4,6 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/button';
 import { Row } from '@/components/ui/flex';
 import type { Meeting } from '@/domain/meetings/meeting';
+import { useMarkNotificationRead } from '@/hooks/notifications/use-notification-read-state';
+import { useUnreadNotificationIds } from '@/hooks/notifications/use-record-notifications';
 import { useCounterpartName } from '@/hooks/supervisions/use-counterpart-name';
 import { useAction } from '@/hooks/use-action';
 import { useCommand } from '@/hooks/use-command';
@@ -15,9 +17,12 @@ export function DecisionButtons({ meeting }: { meeting: Meeting }): ReactNode {
   const { t } = useTranslation();
   const studentName = useCounterpartName(meeting.supervisionId);
   const approveMeeting = useCommand('approveMeeting');
+  const unreadIds = useUnreadNotificationIds('meeting', meeting.id);
+  const markNotificationRead = useMarkNotificationRead();
 
   const approval = useAction(async ({ id, version }: Meeting) => {
     await approveMeeting({ meetingId: id, expectedVersion: version });
+    unreadIds.forEach((notificationId) => markNotificationRead(notificationId));
     signalSuccess(t('meetings.actions.approved'));
   });
 

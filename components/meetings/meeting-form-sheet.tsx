@@ -11,6 +11,7 @@ import { VenueFields } from '@/components/meetings/venue-fields';
 import { VersionConflictNotice } from '@/components/meetings/version-conflict-notice';
 import { AvailableSlotsField } from '@/components/office-hours/available-slots-field';
 import { ReadOnlyNotice } from '@/components/supervisions/read-only-notice';
+import { RecipientLabel } from '@/components/supervisions/recipient-label';
 import { Button } from '@/components/ui/button';
 import { ErrorNotice } from '@/components/ui/notice';
 import { Sheet } from '@/components/ui/sheet';
@@ -65,6 +66,9 @@ export function MeetingFormSheet({
     if (isSubmitted && errors.startAt) {
       return <ErrorNotice message={t('meetings.form.checkStart')} />;
     }
+    if (isSubmitted && errors.agenda) {
+      return <ErrorNotice message={t('meetings.form.checkAgenda')} />;
+    }
     if (error instanceof CommandError && error.reason === 'meeting_overlap') {
       const meetingId = String(error.details.meetingId);
       return <OverlapNotice supervisionId={supervision.id} meetingId={meetingId} />;
@@ -86,10 +90,14 @@ export function MeetingFormSheet({
           </>
         }
       >
+        <RecipientLabel supervision={supervision} />
         <ReadOnlyNotice supervision={supervision} />
         {children}
         {supervision.status === 'active' && (
-          <AvailableSlotsField supervisionId={supervision.id} excludedMeetingId={meeting?.id} />
+          <AvailableSlotsField
+            supervisionId={supervision.id}
+            excludedMeetingId={meeting?.status === 'declined' ? undefined : meeting?.id}
+          />
         )}
         <StartFields />
         <DurationField name="durationMin" label={t('meetings.form.duration')} />

@@ -10,6 +10,7 @@ import { Placeholder } from '@/components/ui/placeholder';
 import { SPACING } from '@/constants/theme';
 import type { Supervision } from '@/domain/supervisions/supervision';
 import { usePastMeetingRows } from '@/hooks/meetings/use-past-meeting-rows';
+import { useUnsignedMeetings } from '@/hooks/meetings/use-unsigned-meetings';
 
 type TabName = 'upcoming' | 'past';
 
@@ -20,6 +21,10 @@ export function MeetingTabs({ supervision }: { supervision?: Supervision }): Rea
   const [tabName, setTabName] = useState<TabName>(isReadOnly ? 'past' : 'upcoming');
   // Observed under both tabs, so that Past opens at once and is on the phone when offline.
   const pastRows = usePastMeetingRows(supervision?.id);
+  const unsignedCount = useUnsignedMeetings(supervision?.id).length;
+
+  const pastLabel =
+    unsignedCount > 0 ? t('meetings.pastWithUnsigned', { unsignedCount }) : t('meetings.past');
 
   return (
     <>
@@ -27,7 +32,7 @@ export function MeetingTabs({ supervision }: { supervision?: Supervision }): Rea
         <FilterTabs
           options={[
             { value: 'upcoming', label: t('meetings.upcoming') },
-            { value: 'past', label: t('meetings.past') },
+            { value: 'past', label: pastLabel },
           ]}
           value={tabName}
           onChange={setTabName}

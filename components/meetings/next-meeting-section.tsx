@@ -8,9 +8,8 @@ import { MeetingSummary } from '@/components/meetings/meeting-summary';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { Row } from '@/components/ui/flex';
-import { QueryFallback } from '@/components/ui/query-fallback';
+import { SectionFallback } from '@/components/ui/query-fallback';
 import { SectionHeading } from '@/components/ui/section-heading';
-import { SkeletonRows } from '@/components/ui/skeleton';
 import { Text } from '@/components/ui/text';
 import { SIZES, SPACING } from '@/constants/theme';
 import type { Supervision } from '@/domain/supervisions/supervision';
@@ -24,7 +23,7 @@ function NextMeetingCard({ supervision }: { supervision: Supervision }): ReactNo
   const { status, data: meetings } = useOpenMeetings(supervision.id);
   const now = useNow();
   if (!meetings) {
-    return <QueryFallback status={status} skeleton={<SkeletonRows rowCount={1} />} />;
+    return <SectionFallback status={status} />;
   }
 
   const meeting = findNextMeeting(meetings, now);

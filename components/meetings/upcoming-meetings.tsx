@@ -12,8 +12,11 @@ import { useCurrentUser } from '@/contexts/session-context';
 import type { Supervision } from '@/domain/supervisions/supervision';
 import { useOpenMeetings } from '@/hooks/meetings/use-open-meetings';
 import { useNow } from '@/hooks/use-now';
+import { usePagedQuery } from '@/hooks/use-paged-query';
 import { mapQueryState } from '@/lib/cache/live-query';
+import { getClosedMeetingsQuery } from '@/lib/meetings/meeting-queries';
 import { buildUpcomingRows } from '@/lib/meetings/meeting-rows';
+import { mergeMeetings } from '@/lib/meetings/merge-meetings';
 
 interface UpcomingMeetingsProps {
   supervision?: Supervision;
@@ -24,8 +27,10 @@ export function UpcomingMeetings({ supervision, isReadOnly }: UpcomingMeetingsPr
   const { t } = useTranslation();
   const { role } = useCurrentUser();
   const now = useNow();
+  const closedMeetings = usePagedQuery(getClosedMeetingsQuery(supervision?.id)).state.data;
+  const canResendDeclined = role === 'student' && !isReadOnly;
   const state = mapQueryState(useOpenMeetings(supervision?.id), (meetings) =>
-    buildUpcomingRows(meetings, now),
+    buildUpcomingRows(canResendDeclined ? mergeMeetings(meetings, closedMeetings) : meetings, now),
   );
 
   const hasMeetings = Boolean(state.data?.length);
@@ -50,7 +55,8 @@ export function UpcomingMeetings({ supervision, isReadOnly }: UpcomingMeetingsPr
           <BookMeetingButton supervision={supervision} />
           {role === 'lecturer' && !isReadOnly && (
             <Button
-              label={t('officeHours.open')}
+              variant="outlined"
+              label={t('officeHours.title')}
               onPress={() => router.navigate('/office-hours')}
             />
           )}

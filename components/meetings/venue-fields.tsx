@@ -5,6 +5,7 @@ import type { TextInputProps } from 'react-native';
 
 import { MODE_ICONS } from '@/components/meetings/mode-icons';
 import { ChipGroup } from '@/components/ui/chip';
+import { Field } from '@/components/ui/field';
 import { TextField } from '@/components/ui/text-field';
 import { MEETING_MODES } from '@/domain/meetings/meeting';
 import type { VenueFormValues } from '@/lib/meetings/meeting-form-values';
@@ -19,16 +20,18 @@ export function VenueFields(returnKeyProps: ReturnKeyProps): ReactNode {
 
   return (
     <>
-      <ChipGroup
-        label={t('meetings.form.mode')}
-        options={MEETING_MODES.map((mode) => ({
-          value: mode,
-          label: t(`meetings.mode.${mode}`),
-          icon: MODE_ICONS[mode],
-        }))}
-        value={modeField.value}
-        onChange={modeField.onChange}
-      />
+      <Field label={t('meetings.form.mode')}>
+        <ChipGroup
+          label={t('meetings.form.mode')}
+          options={MEETING_MODES.map((mode) => ({
+            value: mode,
+            label: t(`meetings.mode.${mode}`),
+            icon: MODE_ICONS[mode],
+          }))}
+          value={modeField.value}
+          onChange={modeField.onChange}
+        />
+      </Field>
       {modeField.value === 'in_person' && (
         <TextField
           {...returnKeyProps}

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { FallbackScreen } from '@/components/ui/fallback-screen';
 import { useCurrentUser } from '@/contexts/session-context';
@@ -9,8 +10,14 @@ interface OfficeHoursRouteProps {
 }
 
 function ScheduleLoader({ children }: OfficeHoursRouteProps): ReactNode {
+  const { t } = useTranslation();
   const { status, data: schedule } = useOfficeHours();
-  return schedule ? children(schedule) : <FallbackScreen status={status} />;
+
+  return schedule ? (
+    children(schedule)
+  ) : (
+    <FallbackScreen title={t('officeHours.title')} status={status} />
+  );
 }
 
 /** Resolves the lecturer's office hours. The route is unavailable to a student. */

@@ -1,7 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { useController, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
 
 import { ChipGroup } from '@/components/ui/chip';
 import { Field } from '@/components/ui/field';
@@ -28,7 +27,6 @@ export function DeadlineField({ control }: { control: Control<ReviewFormState> }
 
   function selectOption(option: DeadlineOption): void {
     if (option === 'custom') {
-      Keyboard.dismiss();
       setIsPickerOpen(true);
     } else {
       onChange(getPresetDeadline(option, now));

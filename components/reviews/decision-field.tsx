@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { useController, useWatch, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
 
-import { DeadlineField } from '@/components/reviews/deadline-field';
 import { ChipGroup } from '@/components/ui/chip';
 import { Field } from '@/components/ui/field';
 import { DECISION_STATUSES, type Chapter } from '@/domain/chapters/chapter';
@@ -26,6 +26,11 @@ export function DecisionField({ control, chapter }: DecisionFieldProps): ReactNo
     label: t(`reviews.decisions.${value}`),
   }));
 
+  function selectDecision(value: ReviewDecision): void {
+    Keyboard.dismiss();
+    onChange(value);
+  }
+
   function getHint(): string | undefined {
     if (decision !== null) {
       return draft ? t(`reviews.decisionHints.${decision}`) : undefined;
@@ -38,16 +43,13 @@ export function DecisionField({ control, chapter }: DecisionFieldProps): ReactNo
   }
 
   return (
-    <>
-      <Field label={t('reviews.decision')} hint={getHint()} error={fieldState.error?.message}>
-        <ChipGroup
-          label={t('reviews.decision')}
-          options={options}
-          value={decision}
-          onChange={onChange}
-        />
-      </Field>
-      {decision === 'needs_revision' && <DeadlineField control={control} />}
-    </>
+    <Field label={t('reviews.decision')} hint={getHint()} error={fieldState.error?.message}>
+      <ChipGroup
+        label={t('reviews.decision')}
+        options={options}
+        value={decision}
+        onChange={selectDecision}
+      />
+    </Field>
   );
 }

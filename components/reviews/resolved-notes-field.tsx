@@ -6,8 +6,7 @@ import { StyleSheet } from 'react-native';
 import { Card } from '@/components/ui/card';
 import { Checkbox } from '@/components/ui/checkbox';
 import { Field } from '@/components/ui/field';
-import { QueryFallback } from '@/components/ui/query-fallback';
-import { SkeletonRows } from '@/components/ui/skeleton';
+import { SectionFallback } from '@/components/ui/query-fallback';
 import { SPACING } from '@/constants/theme';
 import type { Chapter } from '@/domain/chapters/chapter';
 import { isUnresolvedRevisionNote } from '@/domain/reviews/note';
@@ -72,7 +71,7 @@ export function ResolvedNotesField({ control, chapter }: ResolvedNotesFieldProps
           ))}
         </Card>
       ) : (
-        <QueryFallback status={status} skeleton={<SkeletonRows rowCount={1} />} />
+        <SectionFallback status={status} />
       )}
     </Field>
   );

@@ -2,7 +2,9 @@ import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 
+import { DeadlineField } from '@/components/reviews/deadline-field';
 import { DecisionField } from '@/components/reviews/decision-field';
 import { DeliveredReviewNotice } from '@/components/reviews/delivered-review-notice';
 import { DiscardReviewRow } from '@/components/reviews/discard-review-row';
@@ -31,6 +33,8 @@ export function ReviewFormSheet({ supervision, chapter, onSent }: ReviewFormShee
   const form = useReviewForm(chapter);
   const { control } = form;
   const draft = useWatch({ control, name: 'draft' });
+  const decision = useWatch({ control, name: 'decision' });
+  const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
   const submission = useSubmitReview(chapter, onSent);
 
   const title = joinMetadata(
@@ -38,8 +42,20 @@ export function ReviewFormSheet({ supervision, chapter, onSent }: ReviewFormShee
     draft && t('reviews.version', { version: draft.version }),
   );
 
+  // The deadline is in the footer to stay in view. Above the keyboard, it would cover the notes.
+  const footer = (
+    <>
+      {decision === 'needs_revision' && !isKeyboardVisible && (
+        <Column style={submission.isPending && styles.locked}>
+          <DeadlineField control={control} />
+        </Column>
+      )}
+      <ReviewSubmitButton form={form} submission={submission} />
+    </>
+  );
+
   return (
-    <Sheet title={title} footer={<ReviewSubmitButton form={form} submission={submission} />}>
+    <Sheet title={title} footer={footer}>
       <Column gap="lg" style={submission.isPending && styles.locked}>
         {!submission.isPending && (
           <DeliveredReviewNotice control={control} supervisionId={supervision.id} />

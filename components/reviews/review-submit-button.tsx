@@ -21,11 +21,14 @@ export function ReviewSubmitButton({ form, submission }: ReviewSubmitButtonProps
   const draft = useWatch({ control, name: 'draft' });
   const [submittedDraftId, setSubmittedDraftId] = useState<string>();
 
-  const submitForm = handleSubmit((state) => {
-    Keyboard.dismiss();
-    setSubmittedDraftId(state.draft?.id);
-    submission.runAction(state);
-  });
+  const submitForm = handleSubmit(
+    (state) => {
+      Keyboard.dismiss();
+      setSubmittedDraftId(state.draft?.id);
+      submission.runAction(state);
+    },
+    ({ revisionDeadline }) => revisionDeadline && Keyboard.dismiss(),
+  );
 
   function getFooterMessage(): string | null {
     // An invalid field can be outside the viewport.

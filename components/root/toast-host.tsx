@@ -9,8 +9,11 @@ import { Column, Row } from '@/components/ui/flex';
 import type { IconName } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { IconTile } from '@/components/ui/tile';
-import { BOX_SHADOWS, SPACING } from '@/constants/theme';
+import { BOX_SHADOWS, SIZES, SPACING } from '@/constants/theme';
 import type { ToastVariant } from '@/lib/feedback';
+
+/** Keeps a header's Back and a sheet's Close uncovered. */
+const HEADER_OFFSET = SIZES.touchTarget + SPACING.xxxl;
 
 interface ToastCardProps extends ToastConfigParams<unknown> {
   variant: ToastVariant;
@@ -44,7 +47,7 @@ const TOAST_CONFIG = {
 
 export function ToastHost(): ReactNode {
   const insets = useSafeAreaInsets();
-  const toast = <Toast config={TOAST_CONFIG} topOffset={insets.top + SPACING.sm} />;
+  const toast = <Toast config={TOAST_CONFIG} topOffset={insets.top + HEADER_OFFSET} />;
 
   // iOS presents a sheet above the root view.
   return Platform.OS === 'ios' ? (

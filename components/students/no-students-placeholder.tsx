@@ -5,6 +5,12 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/button';
 import { Placeholder } from '@/components/ui/placeholder';
 
+/** The list is opened below the sheet, because it shows the generated code. */
+function openNewInvite(): void {
+  router.navigate('/invites');
+  router.navigate('/invites/new');
+}
+
 export function NoStudentsPlaceholder(): ReactNode {
   const { t } = useTranslation();
 
@@ -14,11 +20,7 @@ export function NoStudentsPlaceholder(): ReactNode {
       title={t('students.noActiveTitle')}
       message={t('students.noActiveMessage')}
     >
-      <Button
-        icon="person-add-outline"
-        label={t('students.invite')}
-        onPress={() => router.navigate('/invites')}
-      />
+      <Button icon="person-add-outline" label={t('students.invite')} onPress={openNewInvite} />
     </Placeholder>
   );
 }

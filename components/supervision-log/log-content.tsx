@@ -16,6 +16,7 @@ import { SkeletonBlock, SkeletonRows } from '@/components/ui/skeleton';
 import { TILE_SIZES } from '@/constants/theme';
 import { useCurrentUser } from '@/contexts/session-context';
 import type { Supervision } from '@/domain/supervisions/supervision';
+import { useMarkReadOnView } from '@/hooks/notifications/use-record-notifications';
 import { useLogEntries } from '@/hooks/supervision-log/use-log-entries';
 import { useLiveQuery } from '@/hooks/use-live-query';
 import { listUnsignedMeetings } from '@/lib/supervision-log/list-unsigned-meetings';
@@ -56,6 +57,7 @@ function EmptyLogPlaceholder({ supervision }: { supervision: Supervision }): Rea
 export function LogContent({ supervision }: { supervision: Supervision }): ReactNode {
   const { status, data: logEntries } = useLogEntries(supervision.id);
   const meetings = useLiveQuery(getSupervisionRecordsQuery('meetings', supervision.id));
+  useMarkReadOnView('log', logEntries && supervision.id);
 
   if (!logEntries) {
     return (

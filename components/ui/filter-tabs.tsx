@@ -56,6 +56,6 @@ const styles = StyleSheet.create({
   tabList: { borderBottomWidth: SIZES.border },
   content: { flexGrow: 1 },
   // The gaps shrink before a tab is pushed out of view.
-  gap: { flexGrow: 1, minWidth: SPACING.xs, maxWidth: SPACING.xl },
+  gap: { flexGrow: 1, minWidth: SPACING.md, maxWidth: SPACING.xl },
   tab: { alignItems: 'center', borderBottomWidth: SIZES.tabIndicator, borderColor: 'transparent' },
 });

@@ -18,18 +18,19 @@ interface NoticeProps extends StatusStyle {
 
 export function Notice({ variant, icon, title, message, children }: NoticeProps): ReactNode {
   const { colors } = useTheme();
+  const textColor = variant === 'neutral' ? 'foreground' : variant;
 
   return (
     <Row style={[styles.notice, { backgroundColor: colors[`${variant}Container`] }]}>
       <Icon name={icon} size={title ? 'lg' : 'md'} color={variant} />
       <Column fill align="flex-start">
         {title !== undefined && (
-          <Text variant="cardTitle" color={variant}>
+          <Text variant="cardTitle" color={textColor}>
             {title}
           </Text>
         )}
         {message !== undefined && (
-          <Text variant={title ? 'metadata' : 'body'} color={variant}>
+          <Text variant={title ? 'metadata' : 'body'} color={textColor}>
             {message}
           </Text>
         )}

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/button';
+import { Notice } from '@/components/ui/notice';
 import { Placeholder } from '@/components/ui/placeholder';
 import { Skeleton, SkeletonRows } from '@/components/ui/skeleton';
 import { useSession } from '@/contexts/session-context';
@@ -48,6 +49,37 @@ export function QueryFallback({ status, skeleton }: QueryFallbackProps): ReactNo
     case 'ready':
     case 'forbidden':
       return <UnavailablePlaceholder />;
+  }
+}
+
+/** Replaces one section of a screen whose other content is shown. */
+export function SectionFallback({ status }: Pick<QueryState<unknown>, 'status'>): ReactNode {
+  const { t } = useTranslation();
+  const { liveQueries } = useSession();
+
+  switch (status) {
+    case 'offline':
+      return (
+        <Notice
+          variant="neutral"
+          icon="cloud-offline-outline"
+          message={t('common.notCachedTitle')}
+        />
+      );
+    case 'error':
+      return (
+        <Notice variant="danger" icon="alert-circle" message={t('common.loadFailedTitle')}>
+          <Button
+            variant="text"
+            isDestructive
+            icon="refresh"
+            label={t('common.retry')}
+            onPress={() => liveQueries.retryFailedQueries()}
+          />
+        </Notice>
+      );
+    default:
+      return <QueryFallback status={status} skeleton={<SkeletonRows rowCount={1} />} />;
   }
 }
 

@@ -14,7 +14,7 @@ interface SectionHeadingProps {
 export function SectionHeading({ title, children }: SectionHeadingProps): ReactNode {
   return (
     <Row justify="space-between" style={styles.heading}>
-      <Text role="heading" variant="section">
+      <Text role="heading" variant="section" style={styles.title}>
         {title}
       </Text>
       {children}
@@ -25,4 +25,5 @@ export function SectionHeading({ title, children }: SectionHeadingProps): ReactN
 const styles = StyleSheet.create({
   // The row is as high as its button's touch target, which already separates it from the content.
   heading: { minHeight: SIZES.touchTarget, marginTop: -SPACING.xs, marginBottom: -SPACING.md },
+  title: { paddingVertical: SPACING.sm },
 });

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { Card } from '@/components/ui/card';
 import { Column, Row } from '@/components/ui/flex';
@@ -18,8 +18,14 @@ interface ShortcutCardProps {
 
 /** Inside a wrapping `Row`, two share a line where they fit. */
 export function ShortcutCard({ icon, title, subtitle, onPress }: ShortcutCardProps): ReactNode {
+  const { fontScale } = useWindowDimensions();
+
   return (
-    <Card padding="md" style={styles.card} onPress={onPress}>
+    <Card
+      padding="md"
+      style={[styles.card, { flexBasis: MIN_WIDTH * fontScale }]}
+      onPress={onPress}
+    >
       <Row>
         <IconTile icon={icon} />
         <Column fill>
@@ -32,5 +38,5 @@ export function ShortcutCard({ icon, title, subtitle, onPress }: ShortcutCardPro
 }
 
 const styles = StyleSheet.create({
-  card: { flexGrow: 1, flexShrink: 1, flexBasis: MIN_WIDTH },
+  card: { flexGrow: 1, flexShrink: 1 },
 });

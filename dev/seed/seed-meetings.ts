@@ -1,13 +1,9 @@
-import {
-  createApprovedMeeting,
-  createDoneMeeting,
-  createRequestedMeeting,
-} from '@/dev/backend/meeting-fixture';
+import { createDoneMeeting, createRequestedMeeting } from '@/dev/backend/meeting-fixture';
 import type { SupervisionFixture } from '@/dev/backend/supervision-fixture';
 import { runCommandAs } from '@/dev/backend/test-user';
 import type { SampleStudent } from '@/dev/seed/sample-students';
 import { getSeedTime } from '@/dev/seed/seed-time';
-import { MINUTE_MS } from '@/domain/time';
+import { HOUR_MS, MINUTE_MS } from '@/domain/time';
 
 const SAMPLE_MEETINGS = [
   { agenda: 'Topic and title', minutes: 'Topic agreed.' },
@@ -56,11 +52,20 @@ export async function seedNextMeeting(
 ): Promise<void> {
   if (nextMeeting) {
     const { dayOffset, hour, isApproved, ...fields } = nextMeeting;
-    const createMeeting = isApproved ? createApprovedMeeting : createRequestedMeeting;
-    await createMeeting(supervision, {
+    const requestedAt = getSeedTime(-1, hour);
+    const { id: meetingId, version: expectedVersion } = await createRequestedMeeting(supervision, {
       ...fields,
       startAt: getSeedTime(dayOffset, hour),
-      now: getSeedTime(-1, hour),
+      now: requestedAt,
     });
+
+    if (isApproved) {
+      await runCommandAs(
+        supervision.lecturer,
+        'approveMeeting',
+        { meetingId, expectedVersion },
+        { now: requestedAt + HOUR_MS },
+      );
+    }
   }
 }

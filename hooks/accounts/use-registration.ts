@@ -1,5 +1,5 @@
 import { createUserWithEmailAndPassword } from 'firebase/auth';
-import { use } from 'react';
+import { use, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useServices } from '@/contexts/services-context';
@@ -19,13 +19,16 @@ function useCreateProfile(): (profile: ProfileFormValues) => Promise<unknown> {
 }
 
 /** Creates the account, unless an earlier attempt has, and then its profile. */
-export function useRegistration(): Action<Registration> {
+export function useRegistration(): Action<Registration> & { hasStarted: boolean } {
   const { firebase } = useServices();
   const hasAccount = use(SessionContext) !== null;
   const createProfile = useCreateProfile();
+  const [hasStarted, setHasStarted] = useState(false);
 
   const action = useAction(
     async ({ email, password, ...profile }: Registration) => {
+      setHasStarted(true);
+
       if (!hasAccount) {
         assertOnline();
         await createUserWithEmailAndPassword(firebase.auth, email, password);
@@ -38,7 +41,7 @@ export function useRegistration(): Action<Registration> {
 
   // The profile's snapshot, which opens the app, can arrive after the command's response.
   const isAwaitingProfile = hasAccount && action.error === null;
-  return { ...action, isPending: action.isPending || isAwaitingProfile };
+  return { ...action, hasStarted, isPending: action.isPending || isAwaitingProfile };
 }
 
 export function useFinishRegistration(): Action<ProfileFormValues> {

@@ -1,3 +1,4 @@
+import { usePathname } from 'expo-router';
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -12,6 +13,7 @@ import {
   type DeliveryChannel,
 } from '@/lib/notifications/delivery-deduplicator';
 import { addNewNotificationListener } from '@/lib/notifications/new-notification-listener';
+import { getRecordRoute } from '@/lib/notifications/record-route';
 
 /**
  * Shows one toast for each new notification. Firestore delivers it when push permission is denied,
@@ -22,14 +24,16 @@ export function useNotificationToasts(onToastPress: PushHandler): void {
   const services = useServices();
   const uid = useCurrentUser().id;
   const visibleThreadId = useVisibleThreadId();
+  const pathname = usePathname();
   const [deduplicator] = useState(() => new DeliveryDeduplicator());
 
   function handleDelivery(message: PushMessage, channel: DeliveryChannel): void {
     const { userId, refType, refId } = message.data;
     const isVisibleThread = refType === 'thread' && refId === visibleThreadId;
+    const isVisibleRecord = isVisibleThread || getRecordRoute(message.data) === pathname;
     const isFirstDelivery = deduplicator.recordDelivery(message, channel);
 
-    if (isFirstDelivery && userId === uid && !isVisibleThread) {
+    if (isFirstDelivery && userId === uid && !isVisibleRecord) {
       showToast({
         variant: 'info',
         title: message.title,

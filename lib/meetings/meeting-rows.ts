@@ -5,7 +5,7 @@ import { formatDayKey } from '@/lib/calendar/day-key';
 import { filterByDisplayStatus } from '@/lib/meetings/display-status';
 import { mergeMeetings } from '@/lib/meetings/merge-meetings';
 
-type SectionName = 'requests' | 'unsigned' | 'others';
+type SectionName = 'declined' | 'requests' | 'unsigned' | 'others';
 type MeetingRowType = 'request' | 'agenda' | 'past';
 
 export type MeetingListRow =
@@ -29,15 +29,20 @@ function createSection(name: SectionName, rows: MeetingListRow[]): MeetingListRo
   return rows.length === 0 ? [] : [{ type: 'section', id: name }, ...rows];
 }
 
-/** Requests first, then the approved meetings under a heading for each day. */
-export function buildUpcomingRows(openMeetings: Meeting[], now: number): MeetingListRow[] {
-  const requests = filterByDisplayStatus(openMeetings, ['requested'], now);
-  const rows = createSection(
-    'requests',
-    requests.map((meeting) => createMeetingRow('request', meeting)),
+/** Declined future meetings, requests, then the approved meetings under a heading for each day. */
+export function buildUpcomingRows(meetings: Meeting[], now: number): MeetingListRow[] {
+  const declinedRows = filterByDisplayStatus(meetings, ['declined'], now)
+    .filter(({ startAt }) => startAt > now)
+    .map((meeting) => createMeetingRow('past', meeting));
+  const requestRows = filterByDisplayStatus(meetings, ['requested'], now).map((meeting) =>
+    createMeetingRow('request', meeting),
   );
+  const rows = [
+    ...createSection('declined', declinedRows),
+    ...createSection('requests', requestRows),
+  ];
 
-  const approvedMeetings = filterByDisplayStatus(openMeetings, ['approved'], now);
+  const approvedMeetings = filterByDisplayStatus(meetings, ['approved'], now);
   for (const [index, meeting] of approvedMeetings.entries()) {
     const previousMeeting = approvedMeetings[index - 1];
     if (!previousMeeting || !isSameDay(previousMeeting.startAt, meeting.startAt)) {

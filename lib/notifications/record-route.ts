@@ -5,7 +5,7 @@ import type { Notification } from '@/domain/notifications/notification';
 /** The fields by which an ActivityEvent, a Notification or a push names a record. */
 export type RecordReference = Pick<Notification, 'supervisionId' | 'refType' | 'refId'>;
 
-function getRecordRoute({ supervisionId, refType, refId }: RecordReference): Href {
+export function getRecordRoute({ supervisionId, refType, refId }: RecordReference): Href {
   switch (refType) {
     case 'supervision':
       return `/supervisions/${supervisionId}`;

@@ -12,6 +12,7 @@ export const chapters = {
     results: 'Results and Discussion',
     conclusion: 'Conclusion',
   },
+  fallbackTitle: 'Chapter',
   number: 'Chapter {{chapterNumber}}',
   progress: '{{completedCount}} of {{chapterCount}} completed',
   inReview: 'In review',

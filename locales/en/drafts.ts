@@ -1,6 +1,7 @@
 export const drafts = {
   title: 'Drafts',
   version: 'Version {{version}}',
+  fallbackTitle: 'Draft',
   emptyTitle: 'Nothing uploaded',
   emptyMessage: {
     student:

@@ -1,6 +1,5 @@
 export const officeHours = {
   title: 'Office hours',
-  open: 'Set office hours',
   description: 'Students book these weekly hours in one tap. You still approve each request.',
   emptyTitle: 'No office hours yet',
   add: 'Add hours',

@@ -1,6 +1,7 @@
 export const supervisions = {
   thesisTitle: 'Thesis title',
   changeTitle: 'Change title',
+  recipient: 'To {{lecturerName}}',
   switch: 'Switch supervision',
   switchTitle: 'Your supervisions',
   linkNew: 'Link a new supervision',

@@ -24,7 +24,7 @@ export const chat: IndonesianTranslations<typeof english> = {
   draftDeleted: 'Draf ini sudah dihapus',
   noDraftsTitle: 'Belum ada draf',
   noDraftsMessage: 'Setelah draf diunggah ke sebuah bab, Anda dapat melampirkannya di sini.',
-  noMessages: 'Tidak ada pesan',
+  noMessages: 'Belum ada pesan',
   unreadCount: '{{unreadCount}} belum dibaca',
   noThreadsTitle: 'Belum ada percakapan',
   noThreadsMessage: 'Setiap mahasiswa yang bergabung dengan kode Anda akan muncul di sini.',

@@ -23,7 +23,7 @@ export const common: IndonesianTranslations<typeof english> = {
   loading: 'Memuat',
   loadOlder: 'Tampilkan yang lebih lama',
   olderNeedsConnection: 'Yang lebih lama akan dimuat saat Anda terhubung lagi.',
-  offlineBanner: 'Anda sedang offline. Menampilkan data tersimpan.',
+  offlineBanner: 'Offline. Menampilkan data tersimpan.',
   notCachedTitle: 'Belum tersimpan di ponsel ini',
   notCachedMessage: 'Data akan dimuat begitu Anda terhubung.',
   loadFailedTitle: 'Gagal memuat',

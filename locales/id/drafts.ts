@@ -4,7 +4,8 @@ import type { IndonesianTranslations } from '../keys';
 export const drafts: IndonesianTranslations<typeof english> = {
   title: 'Draf',
   version: 'Versi {{version}}',
-  emptyTitle: 'Tidak ada unggahan',
+  fallbackTitle: 'Draf',
+  emptyTitle: 'Belum ada unggahan',
   emptyMessage: {
     student:
       'Unggah berkas PDF, Word, ODT, atau RTF hingga 25\u00a0MB untuk ditinjau dosen pembimbing.',

@@ -5,6 +5,7 @@ export const meetings: IndonesianTranslations<typeof english> = {
   title: 'Jadwal',
   upcoming: 'Mendatang',
   past: 'Sebelumnya',
+  pastWithUnsigned: 'Sebelumnya · {{unsignedCount}} perlu paraf',
   book: 'Ajukan pertemuan',
   nextMeeting: 'Pertemuan berikutnya',
   seeAll: 'Lihat semua pertemuan',
@@ -21,13 +22,14 @@ export const meetings: IndonesianTranslations<typeof english> = {
   durationMinutes: '{{durationMin}} mnt',
   durationOneHour: '1 jam',
   list: {
+    declined: 'Pengajuan ditolak',
     requests: 'Pengajuan',
     unsigned: 'Perlu diparaf',
     others: 'Pertemuan lainnya',
     noUpcomingTitle: 'Belum ada pertemuan mendatang',
     noUpcomingMessage: {
       readOnly: 'Pertemuan terdahulu ada di tab Sebelumnya.',
-      student: 'Pilih jam bimbingan yang kosong, atau ajukan waktu lain.',
+      student: 'Ajukan waktu bertemu kepada dosen pembimbing.',
       lecturer:
         'Pengajuan akan muncul di sini. Dengan jam bimbingan, mahasiswa dapat memilih waktu yang cocok bagi Anda.',
     },
@@ -87,6 +89,7 @@ export const meetings: IndonesianTranslations<typeof english> = {
     saveChanges: 'Simpan perubahan',
     reapprovalHint: 'Perubahan tanggal, jam, durasi, atau cara bertemu perlu disetujui ulang.',
     checkStart: 'Periksa tanggal dan jam mulai di atas.',
+    checkAgenda: 'Periksa agenda di akhir formulir.',
     overlapTitle: 'Bentrok dengan pertemuan lain',
     openOverlapping: 'Buka pertemuan itu',
   },

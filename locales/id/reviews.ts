@@ -2,7 +2,7 @@ import type { reviews as english } from '../en/reviews';
 import type { IndonesianTranslations } from '../keys';
 
 export const reviews: IndonesianTranslations<typeof english> = {
-  draftCount_other: '{{count}} draf, yang terlama di atas',
+  draftCount_other: '{{count}} draf menunggu',
   nextUp: 'Berikutnya',
   waiting: 'Menunggu',
   start: 'Mulai meninjau',

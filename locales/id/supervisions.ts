@@ -4,6 +4,7 @@ import type { IndonesianTranslations } from '../keys';
 export const supervisions: IndonesianTranslations<typeof english> = {
   thesisTitle: 'Judul skripsi',
   changeTitle: 'Ubah judul',
+  recipient: 'Kepada {{lecturerName}}',
   switch: 'Ganti bimbingan',
   switchTitle: 'Bimbingan Anda',
   linkNew: 'Tambah bimbingan baru',

@@ -9,7 +9,6 @@ const thesisTitle = 'Detecting rice leaf disease from phone photos';
 async function generateInviteCode(lecturer) {
   await renderApp({ user: lecturer });
   await pressButton('Invite a student');
-  await pressButton('New invite code');
   await pressButton('Generate code');
   const code = (await screen.findByText(/^[A-Z2-9]{6}$/)).props.children;
 

@@ -11,6 +11,7 @@ import { IconAction } from '@/components/ui/icon-action';
 import { Screen } from '@/components/ui/screen';
 import { useCurrentUser } from '@/contexts/session-context';
 import type { Supervision } from '@/domain/supervisions/supervision';
+import { useDisambiguatingLecturerName } from '@/hooks/supervisions/use-disambiguating-lecturer-name';
 import { useDateFormat } from '@/hooks/use-date-format';
 import { useNow } from '@/hooks/use-now';
 
@@ -19,11 +20,15 @@ function MeetingsTab({ supervision }: { supervision?: Supervision }): ReactNode 
   const { t } = useTranslation();
   const { formatTimestamp } = useDateFormat();
   const now = useNow();
+  const lecturerName = useDisambiguatingLecturerName(supervision);
 
   return (
     <Screen
       header={
-        <TabHeader title={t('meetings.title')} subtitle={formatTimestamp(now, 'monthYear')}>
+        <TabHeader
+          title={t('meetings.title')}
+          subtitle={lecturerName ?? formatTimestamp(now, 'monthYear')}
+        >
           <MonthViewAction supervisionId={supervision?.id} />
           {!supervision && (
             <IconAction

@@ -1,6 +1,10 @@
 import { screen } from '@testing-library/react-native';
 
-import { createApprovedMeeting } from '@/dev/backend/meeting-fixture';
+import {
+  createApprovedMeeting,
+  createRequestedMeeting,
+  declineMeeting,
+} from '@/dev/backend/meeting-fixture';
 import { createSupervisionFixture } from '@/dev/backend/supervision-fixture';
 import { HOUR_MS, MINUTE_MS } from '@/domain/time';
 import { formatDate } from '@/locales/format-date';
@@ -47,6 +51,26 @@ it('books an available slot in 3 taps from the Meetings tab', async () => {
   expect(await listRecords('meetings', { supervisionId })).toMatchObject([
     { ...venue, startAt, durationMin: 20, status: 'requested' },
   ]);
+});
+
+it('omits the declined slot when a declined request is edited', async () => {
+  const fixture = await createSupervisionFixture();
+  const startAt = getJakartaTimestamp(3, '09:00');
+  const date = formatDate(startAt, 'date', 'en');
+  const weekday = new Date(startAt).getDay();
+  await saveOfficeHours(fixture.lecturer, [{ weekday, slotDurationMin: 20 }]);
+  await declineMeeting(
+    fixture,
+    await createRequestedMeeting(fixture, { startAt, durationMin: 20 }),
+  );
+  await renderApp({ user: fixture.student, url: '/meetings' });
+
+  await pressButton('Edit to send again');
+
+  await screen.findByRole('radio', { name: new RegExp(`\\b${date}.*, 09:20`) });
+  expect(
+    screen.queryByRole('radio', { name: new RegExp(`\\b${date}.*, 09:00`) }),
+  ).not.toBeOnTheScreen();
 });
 
 it('accepts a link with surrounding spaces and an upper-case scheme', async () => {

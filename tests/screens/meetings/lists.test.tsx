@@ -18,7 +18,7 @@ import { setSupervisionStatus } from '@/tests/support/supervision-status';
 
 async function openPastMeetings(user, options) {
   await renderApp({ ...options, user, url: '/meetings' });
-  await pressControl('tab', 'Past');
+  await pressControl('tab', /^Past/);
 }
 
 it('approves a request in 1 tap from the Meetings tab', async () => {
@@ -77,6 +77,25 @@ it('sends a declined meeting again from Past', async () => {
   await submitSheet('Send again');
 
   expect(await getRecord('meetings', meeting.id)).toMatchObject({ status: 'requested' });
+});
+
+it('lists a declined request with a future start under Upcoming', async () => {
+  const fixture = await createSupervisionFixture();
+  await declineMeeting(fixture, await createRequestedMeeting(fixture));
+
+  await renderApp({ user: fixture.student, url: '/meetings' });
+
+  expect(await screen.findByRole('heading', { name: 'Declined requests' })).toBeOnTheScreen();
+  expect(screen.getByText('Reason: I am teaching then.')).toBeOnTheScreen();
+});
+
+it('counts the unsigned meetings in the label of the Past tab', async () => {
+  const fixture = await createSupervisionFixture();
+  await createDoneMeeting(fixture);
+
+  await renderApp({ user: fixture.lecturer, url: '/meetings' });
+
+  expect(await screen.findByRole('tab', { name: 'Past · 1 to sign' })).toBeOnTheScreen();
 });
 
 it('offers to sign a done meeting that is older than the first page', async () => {

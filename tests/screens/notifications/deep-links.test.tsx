@@ -36,12 +36,12 @@ async function sendStoredReminder({ supervisionId }, filter, sendReminder) {
 const DEEP_LINK_CASES = [
   {
     type: 'meeting_update',
-    expectedHeading: 'Meeting',
+    expectedHeading: 'Agenda',
     causeNotification: createApprovedMeeting,
   },
   {
     type: 'meeting_reminder',
-    expectedHeading: 'Meeting',
+    expectedHeading: 'Agenda',
     async causeNotification(fixture) {
       await createApprovedMeeting(fixture);
       await sendStoredReminder(fixture, { userId: fixture.student.uid }, sendMeetingReminder);

@@ -6,11 +6,17 @@ import { TextFormSheet } from '@/components/ui/text-form-sheet';
 import { MAX_CHAPTER_COUNT } from '@/domain/chapters/chapter';
 import { chapterTitleSchema } from '@/domain/chapters/chapter-commands';
 import { useCommand } from '@/hooks/use-command';
+import { signalSuccess } from '@/lib/feedback';
 
 export default function NewChapterRoute(): ReactNode {
   const { t } = useTranslation();
   const createChapters = useCommand('createChapters');
   const limitMessage = t('chapters.limitReached', { limit: MAX_CHAPTER_COUNT });
+
+  async function addChapter(supervisionId: string, chapterTitle: string): Promise<void> {
+    await createChapters({ supervisionId, chapterTitles: [chapterTitle] });
+    signalSuccess(t('events.chapterAdded', { chapterTitle }));
+  }
 
   return (
     <SupervisionRoute requiredRole="student">
@@ -23,7 +29,7 @@ export default function NewChapterRoute(): ReactNode {
           schema={chapterTitleSchema}
           submitLabel={t('common.save')}
           reasonMessages={{ limit_exceeded: limitMessage }}
-          onSubmit={(title) => createChapters({ supervisionId, chapterTitles: [title] })}
+          onSubmit={(title) => addChapter(supervisionId, title)}
         />
       )}
     </SupervisionRoute>
