@@ -56,7 +56,7 @@ export function UpcomingMeetings({ supervision, isReadOnly }: UpcomingMeetingsPr
           {role === 'lecturer' && !isReadOnly && (
             <Button
               variant="outlined"
-              label={t('officeHours.title')}
+              label={t('officeHours.open')}
               onPress={() => router.navigate('/office-hours')}
             />
           )}

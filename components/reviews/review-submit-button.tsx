@@ -27,12 +27,13 @@ export function ReviewSubmitButton({ form, submission }: ReviewSubmitButtonProps
       setSubmittedDraftId(state.draft?.id);
       submission.runAction(state);
     },
+    // DeadlineField and its error are hidden while the keyboard is visible.
     ({ revisionDeadline }) => revisionDeadline && Keyboard.dismiss(),
   );
 
   function getFooterMessage(): string | null {
     // An invalid field can be outside the viewport.
-    if (isSubmitted && (errors.notes || errors.decision || errors.revisionDeadline)) {
+    if (isSubmitted && (errors.notes || errors.decision)) {
       return t('reviews.errors.invalidFields');
     }
     if (isSubmitted && errors.attachments) {

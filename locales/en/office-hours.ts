@@ -1,5 +1,6 @@
 export const officeHours = {
   title: 'Office hours',
+  open: 'Manage office hours',
   description: 'Students book these weekly hours in one tap. You still approve each request.',
   emptyTitle: 'No office hours yet',
   add: 'Add hours',

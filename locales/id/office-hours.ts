@@ -3,6 +3,7 @@ import type { IndonesianTranslations } from '../keys';
 
 export const officeHours: IndonesianTranslations<typeof english> = {
   title: 'Jam bimbingan',
+  open: 'Atur jam bimbingan',
   description:
     'Mahasiswa memilih jadwal mingguan ini dengan satu ketukan. Setiap pengajuan tetap perlu Anda setujui.',
   emptyTitle: 'Belum ada jam bimbingan',

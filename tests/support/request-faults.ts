@@ -44,3 +44,15 @@ export function failNextRequest(pattern, beforeFailure = async () => {}) {
 export function dropNextResponse(pattern) {
   failNextRequest(pattern, (sendRequest) => sendRequest());
 }
+
+/** Delays every request until the returned function is called. */
+export function pauseRequests() {
+  const sendRequest = globalThis.fetch;
+  let resumeRequests;
+  const resumption = new Promise((resolve) => {
+    resumeRequests = resolve;
+  });
+
+  globalThis.fetch = (url, options) => resumption.then(() => sendRequest(url, options));
+  return resumeRequests;
+}

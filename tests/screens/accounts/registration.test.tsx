@@ -11,7 +11,7 @@ import {
 } from '@/tests/support/account-actions';
 import { getRecord, listRecords } from '@/tests/support/records';
 import { renderApp } from '@/tests/support/render-app';
-import { failNextRequest } from '@/tests/support/request-faults';
+import { failNextRequest, pauseRequests } from '@/tests/support/request-faults';
 import { pressButton } from '@/tests/support/screen-actions';
 import { waitUntil } from '@/tests/support/wait-until';
 
@@ -72,6 +72,19 @@ it('finishes the registration of an account that has no profile', async () => {
   await pressButton('Continue');
 
   expect(await screen.findByText('Join your supervisor')).toBeOnTheScreen();
+});
+
+it('finishes the registration when a sign-in completes after Register has opened', async () => {
+  const { email } = await createAuthAccount();
+  await renderApp();
+  const resumeRequests = pauseRequests();
+  await submitSignIn(email);
+  await pressButton('Create an account');
+  await screen.findByRole('button', { name: 'Create account' });
+
+  resumeRequests();
+
+  expect(await screen.findByRole('button', { name: 'Continue' })).not.toBeBusy();
 });
 
 it('saves the language that was chosen before the app opened', async () => {
