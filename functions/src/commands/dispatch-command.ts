@@ -1,4 +1,4 @@
-import type { CommandName } from '@/domain/commands/command-definitions';
+import type { CommandName, ParsedInput } from '@/domain/commands/command-definitions';
 import { CommandError } from '@/domain/commands/command-error';
 import { DAY_MS } from '@/domain/time';
 import { completeAccountDeletion } from '@/functions/src/accounts/delete-account';
@@ -7,6 +7,7 @@ import { commandHandlers } from '@/functions/src/commands/command-handlers';
 import { parseRequest, type ParsedRequest } from '@/functions/src/commands/parse-request';
 import { getTypedCollection } from '@/functions/src/database/collections';
 import { runRecordTransaction } from '@/functions/src/database/record-transaction';
+import { markThreadNotificationRead } from '@/functions/src/messages/mark-messages-read';
 
 const COMMAND_RESULT_TTL_MS = 7 * DAY_MS;
 
@@ -21,9 +22,19 @@ interface StoredCommandResult {
  * Work that cannot join a command's transaction, but must finish before the command returns. It
  * also runs when an idempotency key is reused, so that a retry completes it.
  */
-const afterCommitHooks: Partial<Record<CommandName, (uid: string) => Promise<void>>> = {
+const afterCommitHooks: {
+  [Name in CommandName]?: (uid: string, input: ParsedInput<Name>) => Promise<void>;
+} = {
   deleteAccount: completeAccountDeletion,
+  markMessagesRead: markThreadNotificationRead,
 };
+
+async function runAfterCommitHook<Name extends CommandName>(
+  uid: string,
+  { commandName, input }: ParsedRequest<Name>,
+): Promise<void> {
+  await afterCommitHooks[commandName]?.(uid, input);
+}
 
 async function runHandlerOnce<Name extends CommandName>(
   context: CommandContext,
@@ -65,6 +76,6 @@ export async function dispatchCommand(
     throw result;
   }
 
-  await afterCommitHooks[request.commandName]?.(caller.uid);
+  await runAfterCommitHook(caller.uid, request);
   return result;
 }

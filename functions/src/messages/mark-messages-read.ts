@@ -1,9 +1,30 @@
+// A message's trigger runs at the same time as this command and locks the same documents. Reads
+// inside the transaction would deadlock with it, so every read here is outside.
+import { GrpcStatus } from 'firebase-admin/firestore';
+
 import type { ParsedInput } from '@/domain/commands/command-definitions';
 import { CommandError } from '@/domain/commands/command-error';
 import type { CommandContext } from '@/functions/src/commands/command-context';
 import { getCollection } from '@/functions/src/database/collections';
-import { getOrderedMessageCollection } from '@/functions/src/messages/ordered-messages';
-import { getThreadNotification } from '@/functions/src/messages/thread-notification';
+import {
+  getOrderedMessageCollection,
+  type OrderedMessage,
+} from '@/functions/src/messages/ordered-messages';
+import { getThreadNotificationId } from '@/functions/src/messages/thread-notification';
+
+async function listUnreadMessages(
+  supervisionId: string,
+  recipientId: string,
+): Promise<OrderedMessage[]> {
+  const snapshot = await getOrderedMessageCollection()
+    .where('supervisionId', '==', supervisionId)
+    .where('readAt', '==', null)
+    .get();
+
+  return snapshot.docs
+    .map((document) => document.data())
+    .filter(({ senderId }) => senderId !== recipientId);
+}
 
 export async function markMessagesRead(
   { transaction, actorId, now }: CommandContext,
@@ -11,8 +32,7 @@ export async function markMessagesRead(
 ): Promise<void> {
   const messages = getOrderedMessageCollection();
 
-  // The message authorizes the caller: its trigger may hold a lock on the supervision.
-  const lastMessage = await transaction.getRecord(messages, lastMessageId);
+  const lastMessage = (await messages.doc(lastMessageId).get()).data();
   if (lastMessage?.supervisionId !== supervisionId || !lastMessage.memberIds.includes(actorId)) {
     throw new CommandError(
       'not_found',
@@ -20,24 +40,32 @@ export async function markMessagesRead(
     );
   }
 
-  const senderId = lastMessage.memberIds.find((memberId) => memberId !== actorId);
-  const [unreadMessages, notification] = await Promise.all([
-    transaction.listRecords(
-      messages
-        .where('supervisionId', '==', supervisionId)
-        .where('senderId', '==', senderId)
-        .where('readAt', '==', null),
-    ),
-    getThreadNotification(transaction, supervisionId, actorId),
-  ]);
+  for (const { id, sortKey } of await listUnreadMessages(supervisionId, actorId)) {
+    if (sortKey <= lastMessage.sortKey) {
+      transaction.updateRecord(messages, id, { readAt: now });
+    }
+  }
+}
 
-  const displayedMessages = unreadMessages.filter(({ sortKey }) => sortKey <= lastMessage.sortKey);
-  for (const { id } of displayedMessages) {
-    transaction.updateRecord(messages, id, { readAt: now });
+/** Marks the thread's notification read, unless `uid` still has an unread message in it. */
+export async function markThreadNotificationRead(
+  uid: string,
+  { supervisionId }: ParsedInput<'markMessagesRead'>,
+): Promise<void> {
+  const id = getThreadNotificationId(supervisionId, uid);
+  const snapshot = await getCollection('notifications').doc(id).get();
+
+  const isUnread = snapshot.data()?.read === false;
+  if (!isUnread || (await listUnreadMessages(supervisionId, uid)).length > 0) {
+    return;
   }
 
-  const hasNewerUnreadMessage = displayedMessages.length < unreadMessages.length;
-  if (notification && !notification.read && !hasNewerUnreadMessage) {
-    transaction.updateRecord(getCollection('notifications'), notification.id, { read: true });
-  }
+  await snapshot.ref
+    .update({ read: true }, { lastUpdateTime: snapshot.updateTime })
+    .catch((error: { code?: GrpcStatus }) => {
+      // The precondition fails if a newer message has replaced the notification.
+      if (error.code !== GrpcStatus.FAILED_PRECONDITION) {
+        throw error;
+      }
+    });
 }

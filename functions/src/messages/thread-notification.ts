@@ -12,7 +12,7 @@ import type { PushContent } from '@/functions/src/push/send-notification-push';
 
 const MAX_EXCERPT_LENGTH = 140;
 
-function getThreadNotificationId(supervisionId: string, userId: string): string {
+export function getThreadNotificationId(supervisionId: string, userId: string): string {
   return `thread_${supervisionId}_${userId}`;
 }
 
