@@ -1,7 +1,7 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useState, type ReactElement, type ReactNode, type RefObject } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View, type NativeScrollEvent } from 'react-native';
+import { Keyboard, StyleSheet, View, type NativeScrollEvent } from 'react-native';
 
 import { DaySeparator } from '@/components/chat/day-separator';
 import { MessageRow } from '@/components/chat/message-row';
@@ -78,7 +78,7 @@ export function MessageList({
         getItemType={(item) => item.type}
         maintainVisibleContentPosition={SCROLL_ANCHOR}
         keyboardShouldPersistTaps="handled"
-        keyboardDismissMode="on-drag"
+        onScrollBeginDrag={Keyboard.dismiss}
         ListHeaderComponent={<PageStatus pagination={pagination} />}
         onStartReached={pagination.loadNextPage}
         onStartReachedThreshold={1}

@@ -1,10 +1,9 @@
-import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { ThreadCard } from '@/components/chat/thread-card';
-import { Button } from '@/components/ui/button';
+import { InviteStudentButton } from '@/components/invites/invite-student-button';
 import { Placeholder } from '@/components/ui/placeholder';
 import { RecordList } from '@/components/ui/record-list';
 import { ScrollContent } from '@/components/ui/scroll-content';
@@ -33,7 +32,7 @@ export function ThreadList({ supervisions }: { supervisions: Supervision[] }): R
           title={t('chat.noThreadsTitle')}
           message={t('chat.noThreadsMessage')}
         >
-          <Button label={t('students.invite')} onPress={() => router.navigate('/invites')} />
+          <InviteStudentButton />
         </Placeholder>
       </ScrollContent>
     );

@@ -1,15 +1,8 @@
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '@/components/ui/button';
+import { InviteStudentButton } from '@/components/invites/invite-student-button';
 import { Placeholder } from '@/components/ui/placeholder';
-
-/** The list is opened below the sheet, because it shows the generated code. */
-function openNewInvite(): void {
-  router.navigate('/invites');
-  router.navigate('/invites/new');
-}
 
 export function NoStudentsPlaceholder(): ReactNode {
   const { t } = useTranslation();
@@ -20,7 +13,7 @@ export function NoStudentsPlaceholder(): ReactNode {
       title={t('students.noActiveTitle')}
       message={t('students.noActiveMessage')}
     >
-      <Button icon="person-add-outline" label={t('students.invite')} onPress={openNewInvite} />
+      <InviteStudentButton />
     </Placeholder>
   );
 }

@@ -1,6 +1,6 @@
 import { FlashList, type FlashListProps } from '@shopify/flash-list';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { PageStatus } from '@/components/ui/page-status';
 import { SPACING } from '@/constants/theme';
@@ -29,7 +29,7 @@ export function RecordList<Item extends { id: string }>({
     <FlashList
       keyExtractor={(item) => item.id}
       keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="on-drag"
+      onScrollBeginDrag={Keyboard.dismiss}
       maintainVisibleContentPosition={NO_SCROLL_ANCHOR}
       contentContainerStyle={[styles.content, { paddingBottom: SPACING.xxl + bottomInset }]}
       ItemSeparatorComponent={RowGap}
