@@ -3,7 +3,7 @@ import { focusManager } from '@tanstack/react-query';
 import { MINUTE_MS } from '@/domain/time';
 
 const listeners = new Set<() => void>();
-let currentTime = Date.now();
+let currentTime = 0;
 let stopUpdates: (() => void) | null = null;
 
 function updateTime(): void {
@@ -40,6 +40,7 @@ export function addClockListener(listener: () => void): () => void {
     if (listeners.size === 0) {
       stopUpdates?.();
       stopUpdates = null;
+      currentTime = 0;
     }
   };
 }

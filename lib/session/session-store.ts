@@ -6,6 +6,7 @@ import { LiveQueryStore } from '@/lib/cache/live-query-store';
 import { ACTIVE_CHAPTERS_QUERY } from '@/lib/chapters/chapter-queries';
 import { MessageQueue } from '@/lib/chat/message-queue';
 import type { Account } from '@/lib/launch-state';
+import { OPEN_MEETINGS_QUERY } from '@/lib/meetings/meeting-queries';
 import type { Services } from '@/lib/services';
 import { ACCOUNT_KEY, getUnsentKey, PENDING_SIGN_OUT_KEY } from '@/lib/storage/storage-keys';
 import { deleteKeys, listKeys, loadValue, saveValue } from '@/lib/storage/versioned-storage';
@@ -39,7 +40,12 @@ export class SessionStore {
   /** Opens `account` with the cached data of its first screen, without waiting for Auth. */
   async restoreSession(account: Account): Promise<void> {
     const session = this.createSession(account);
-    const queries = [getProfileQuery(account.uid), SUPERVISIONS_QUERY, ACTIVE_CHAPTERS_QUERY];
+    const queries = [
+      getProfileQuery(account.uid),
+      SUPERVISIONS_QUERY,
+      ACTIVE_CHAPTERS_QUERY,
+      OPEN_MEETINGS_QUERY,
+    ];
 
     await Promise.all(queries.map((query) => session.liveQueries.restoreQuery(query)));
     this.session = session;

@@ -27,6 +27,10 @@ export const test = baseTest.extend({
     await provide(async (user, url) => {
       const context = await browser.newContext({ reducedMotion: 'reduce' });
       contexts.push(context);
+      // Text locators also match hidden tabs, so the app gets no idle time in which to preload them.
+      await context.addInitScript(() => {
+        window.requestIdleCallback = () => 0;
+      });
       const page = await context.newPage();
 
       if (user) {
