@@ -29,7 +29,7 @@ export interface FileViewer {
   clearDownloads(): Promise<void>;
 }
 
-export interface CalendarEvent {
+export interface CalendarEntry {
   title: string;
   startAt: number;
   endAt: number;
@@ -40,7 +40,7 @@ export interface CalendarEvent {
 
 export interface DeviceCalendar {
   /** Shows the system's event form. `closed` means cancelled or, on Android, not reported. */
-  addEvent(event: CalendarEvent): Promise<'saved' | 'closed' | 'permission_denied'>;
+  addEvent(event: CalendarEntry): Promise<'saved' | 'closed' | 'permission_denied'>;
 }
 
 export interface DateTimePickerProps {

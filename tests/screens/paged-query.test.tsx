@@ -25,14 +25,14 @@ async function renderPagedEvents(timestamps) {
     firebase: await createSignedInClient(fixture.student),
     crashReporter: { reportError: jest.fn() },
   });
-  const wrapper = ({ children }) => (
+  const Providers = ({ children }) => (
     <QueryClientProvider client={queryClient}>
       <SessionContext value={{ liveQueries }}>{children}</SessionContext>
     </QueryClientProvider>
   );
 
   const query = { ...getHistoryQuery(fixture.supervisionId, 'all'), limit: PAGE_SIZE };
-  const { result } = renderHook(() => usePagedQuery(query), { wrapper });
+  const { result } = renderHook(() => usePagedQuery(query), { wrapper: Providers });
   await waitFor(() => expect(result.current.state.status).toBe('ready'));
 
   return { fixture, result };
