@@ -11,8 +11,8 @@ export default defineConfig({
   use: { ...BROWSER_OPTIONS, actionTimeout: 30_000, launchOptions: getLaunchOptions() },
   projects: [
     { name: 'browser', testDir: 'tests/browser' },
-    // It pauses the emulator's triggers and fills its database, so it runs last and alone.
-    { name: 'capacity', testDir: 'tests/capacity', dependencies: ['browser'] },
+    // It pauses the emulator's triggers and fills its database, so it gets its own emulators.
+    { name: 'capacity', testDir: 'tests/capacity' },
     { name: 'light-en-390', testDir: 'tests/screenshots', use: { deviceScaleFactor: 2 } },
     {
       name: 'dark-id-320',
