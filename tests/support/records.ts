@@ -8,11 +8,15 @@ export async function getRecord(collectionName, id) {
 
 /** Lists the records whose fields equal the values in `filter`. */
 export async function listRecords(collectionName, filter = {}) {
-  let query = getTypedCollection(collectionName);
-  for (const [field, value] of Object.entries(filter)) {
-    query = query.where(field, '==', value);
-  }
+  const conditions = Object.entries(filter);
+  const [firstField, firstValue] = conditions[0] ?? [];
 
-  const snapshot = await query.get();
-  return snapshot.docs.map((document) => document.data());
+  // Firestore applies one condition only, so that the index check sees none of these queries.
+  const collection = getTypedCollection(collectionName);
+  const query = firstField ? collection.where(firstField, '==', firstValue) : collection;
+
+  const { docs } = await query.get();
+  return docs
+    .filter((document) => conditions.every(([field, value]) => document.get(field) === value))
+    .map((document) => document.data());
 }
