@@ -12,10 +12,20 @@ import { SignInFooter } from '@/dev/sign-in-footer';
 import { createAuthPersistence } from '@/lib/device/auth-persistence';
 import { createHttpFileStore } from '@/lib/files/http-file-store';
 
+/** The address at which an Android emulator reaches its host's loopback. */
+const ANDROID_EMULATOR_HOST_ALIAS = '10.0.2.2';
+
 const isPreview = Platform.OS === 'web';
 
-// A phone reaches the emulators on the host that serves its bundle.
-const emulatorHost = Constants.expoConfig?.hostUri?.split(':')[0] ?? LOOPBACK_HOST;
+/** The emulators run on the host that serves the bundle. */
+function getEmulatorHost(): string {
+  const host = Constants.expoConfig?.hostUri?.split(':')[0] ?? LOOPBACK_HOST;
+  const isLoopback = host === LOOPBACK_HOST || host === 'localhost';
+
+  return isLoopback && Platform.OS === 'android' ? ANDROID_EMULATOR_HOST_ALIAS : host;
+}
+
+const emulatorHost = getEmulatorHost();
 const firebase = createEmulatorClient(
   emulatorHost,
   isPreview ? browserLocalPersistence : createAuthPersistence(),
