@@ -3,7 +3,6 @@ import { test as baseTest, expect } from '@playwright/test';
 
 import { initializeAdminApp } from '@/dev/backend/admin-app';
 import { runCommandAs } from '@/dev/backend/test-user';
-import { disconnectApp } from '@/dev/browser/disconnect-app';
 import { signInWithForm } from '@/dev/browser/sign-in';
 import { createI18n } from '@/locales/create-i18n';
 
@@ -39,13 +38,11 @@ export const test = baseTest.extend({
         await signInWithForm(page, user.email, t);
       }
       if (url) {
-        await disconnectApp(page);
         await page.goto(url);
       }
       return page;
     });
 
-    await Promise.all(contexts.flatMap((context) => context.pages()).map(disconnectApp));
     await Promise.all(contexts.map((context) => context.close()));
   },
 });
