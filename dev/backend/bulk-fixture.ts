@@ -15,6 +15,9 @@ import type { ReadableRecords } from '@/domain/records';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@/domain/time';
 import { getCollection } from '@/functions/src/database/collections';
 
+/** The emulator hangs on a commit over 4 MiB. */
+const BATCH_SIZE = 1000;
+
 const SAMPLE_TEXT =
   'Explain how the samples were chosen across the four districts, and state the split between the training, validation and test sets. Compare the result with the two earlier studies, and discuss the cases where the method fails.';
 
@@ -39,16 +42,18 @@ async function copyRecords<Name extends 'drafts' | 'notes' | 'activityEvents'>(
     throw new Error(`supervisionId=${supervisionId} has no ${collectionName} to copy`);
   }
 
-  const batch = getFirestore().batch();
-  for (let index = docs.length; index < totalCount; index += 1) {
-    const id = randomUUID();
-    batch.set<ReadableRecords[Name], object>(collection.doc(id), {
-      ...template,
-      ...getChanges(index),
-      id,
-    });
+  for (let offset = docs.length; offset < totalCount; offset += BATCH_SIZE) {
+    const batch = getFirestore().batch();
+    for (let index = offset; index < Math.min(offset + BATCH_SIZE, totalCount); index += 1) {
+      const id = randomUUID();
+      batch.set<ReadableRecords[Name], object>(collection.doc(id), {
+        ...template,
+        ...getChanges(index),
+        id,
+      });
+    }
+    await batch.commit();
   }
-  await batch.commit();
 }
 
 /** Creates six chapters: one completed, one that needs revision and one that awaits review. */
@@ -90,5 +95,7 @@ export async function populateSupervision(
     sentAt: now - index * 20 * MINUTE_MS,
     readAt: now,
   }));
-  await createMessages(fixture, messages);
+  for (let offset = 0; offset < messageCount; offset += BATCH_SIZE) {
+    await createMessages(fixture, messages.slice(offset, offset + BATCH_SIZE));
+  }
 }
