@@ -8,8 +8,7 @@ export async function getRecord(collectionName, id) {
 
 /** Lists the records whose fields equal the values in `filter`. */
 export async function listRecords(collectionName, filter = {}) {
-  const conditions = Object.entries(filter);
-  const [firstField, firstValue] = conditions[0] ?? [];
+  const [[firstField, firstValue] = [], ...otherConditions] = Object.entries(filter);
 
   // Firestore applies one condition only, so that the index check sees none of these queries.
   const collection = getTypedCollection(collectionName);
@@ -17,6 +16,6 @@ export async function listRecords(collectionName, filter = {}) {
 
   const { docs } = await query.get();
   return docs
-    .filter((document) => conditions.every(([field, value]) => document.get(field) === value))
+    .filter((document) => otherConditions.every(([field, value]) => document.get(field) === value))
     .map((document) => document.data());
 }
