@@ -2,7 +2,6 @@
 // Builds the dev functions, starts the emulators, runs COMMAND and stops the emulators.
 import { spawn } from 'node:child_process';
 import { writeFileSync } from 'node:fs';
-import { parseArgs } from 'node:util';
 
 import { buildSync } from 'esbuild';
 
@@ -15,10 +14,8 @@ function writeLanConfig(): string {
   return configPath;
 }
 
-const { values, positionals } = parseArgs({
-  options: { lan: { type: 'boolean' } },
-  allowPositionals: true,
-});
+const isLan = process.argv[2] === '--lan';
+const command = process.argv.slice(isLan ? 3 : 2).join(' ');
 
 buildSync({
   entryPoints: ['dev/functions/index.ts'],
@@ -32,11 +29,11 @@ const firebaseProcess = spawn(
   'firebase',
   [
     'emulators:exec',
-    `--config=${values.lan ? writeLanConfig() : 'firebase.dev.json'}`,
+    `--config=${isLan ? writeLanConfig() : 'firebase.dev.json'}`,
     `--project=${DEV_PROJECT_ID}`,
     '--only=auth,firestore,functions',
     '--log-verbosity=QUIET',
-    positionals.join(' '),
+    command,
   ],
   {
     stdio: 'inherit',
