@@ -33,7 +33,7 @@ it('filters students by words of the name and title', async () => {
 it('lists only inactive and overdue students under Needs attention', async () => {
   const lecturer = await createLecturer();
   await linkStudent(lecturer, 'Ayu Lestari');
-  await linkStudent(lecturer, 'Bagas Pratama', { now: Date.now() - 19.5 * DAY_MS });
+  await linkStudent(lecturer, 'Bagas Pratama', { now: Date.now() - 19 * DAY_MS });
   const chapter = await createChapter(await linkStudent(lecturer, 'Nur Halimah'));
   await requestRevision(chapter, { now: Date.now() - 5 * DAY_MS });
   await renderApp({ user: lecturer });
