@@ -2,9 +2,9 @@ import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { isSameYear } from 'date-fns/isSameYear';
 import { useTranslation } from 'react-i18next';
 
-import { useLocale } from '@/hooks/use-locale';
 import { useNow } from '@/hooks/use-now';
 import { formatDate, type DateStyle } from '@/locales/format-date';
+import type { Locale } from '@/locales/locale';
 
 interface DateFormat {
   formatTimestamp: (timestamp: number, style: DateStyle) => string;
@@ -16,12 +16,11 @@ interface DateFormat {
 
 /** Formats times in the app's language and the phone's time zone. */
 export function useDateFormat(): DateFormat {
-  const { t } = useTranslation();
-  const locale = useLocale();
+  const { t, i18n } = useTranslation();
   const now = useNow();
 
   function formatTimestamp(timestamp: number, style: DateStyle): string {
-    return formatDate(timestamp, style, locale);
+    return formatDate(timestamp, style, i18n.language as Locale);
   }
 
   function formatDay(timestamp: number, style: DateStyle, otherYearStyle: DateStyle): string {

@@ -2,13 +2,11 @@ import Ionicons from '@expo/vector-icons/Ionicons';
 import type { ReactNode } from 'react';
 import { Text } from 'react-native';
 
+import { createTokenStyles, useColorStyle } from '@/components/ui/token-styles';
 import { ICON_SIZES, type ColorName } from '@/constants/theme';
-import { useTheme } from '@/contexts/theme-context';
 
 /** Loaded once at launch, so that no icon renders twice or moves its row when the font arrives. */
 export const ICON_FONT = Ionicons.font;
-
-const FONT_FAMILY = Ionicons.getFontFamily();
 
 export type IconName = keyof typeof Ionicons.glyphMap;
 
@@ -19,7 +17,7 @@ interface IconProps {
 }
 
 export function Icon({ name, size = 'md', color = 'foregroundMuted' }: IconProps): ReactNode {
-  const { colors } = useTheme();
+  const colorStyle = useColorStyle(color);
 
   return (
     <Text
@@ -28,9 +26,14 @@ export function Icon({ name, size = 'md', color = 'foregroundMuted' }: IconProps
       accessible={false}
       importantForAccessibility="no"
       allowFontScaling={false}
-      style={{ fontFamily: FONT_FAMILY, fontSize: ICON_SIZES[size], color: colors[color] }}
+      style={[sizeStyles[size], colorStyle]}
     >
       {String.fromCodePoint(Number(Ionicons.glyphMap[name]))}
     </Text>
   );
 }
+
+const sizeStyles = createTokenStyles(ICON_SIZES, (fontSize) => ({
+  fontFamily: Ionicons.getFontFamily(),
+  fontSize,
+}));
