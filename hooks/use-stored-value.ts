@@ -2,7 +2,8 @@ import { useQuery, useQueryClient } from '@tanstack/react-query';
 
 import { useServices } from '@/contexts/services-context';
 import { useSession } from '@/contexts/session-context';
-import { loadValue, saveValue } from '@/lib/storage/versioned-storage';
+import { getStoredValueQuery } from '@/lib/storage/stored-value-query';
+import { saveValue } from '@/lib/storage/versioned-storage';
 
 /** The value is undefined until it has been read, and null if there is none. Null deletes it. */
 type StoredValue<Value> = [
@@ -15,13 +16,10 @@ export function useStoredValue<Value>(storageKey: string): StoredValue<Value> {
   const { uid } = useSession();
   const { crashReporter } = useServices();
   const queryClient = useQueryClient();
-  const queryKey = [uid, storageKey];
+  const query = getStoredValueQuery<Value>(uid, storageKey);
+  const { queryKey } = query;
 
-  const { data } = useQuery({
-    queryKey,
-    queryFn: () => loadValue<Value>(storageKey),
-    networkMode: 'always',
-  });
+  const { data } = useQuery(query);
 
   function setValue(value: Value | null): void {
     // A read that is still pending would overwrite the new value.

@@ -1,6 +1,7 @@
 import { Stack } from 'expo-router';
 import { use, type ReactNode } from 'react';
 
+import { Deferred } from '@/components/ui/deferred';
 import { CurrentUserContext } from '@/contexts/session-context';
 import { useAccountSync } from '@/hooks/accounts/use-account-sync';
 import { useOrphanedWorkCleanup } from '@/hooks/chapters/use-orphaned-work-cleanup';
@@ -46,7 +47,9 @@ export default function SignedInLayout(): ReactNode {
       >
         <Stack.Screen name="(tabs)" />
       </Stack>
-      <BackgroundTasks />
+      <Deferred>
+        <BackgroundTasks />
+      </Deferred>
     </>
   );
 }

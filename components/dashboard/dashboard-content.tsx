@@ -10,6 +10,7 @@ import { HistoryShortcut } from '@/components/history/history-shortcut';
 import { NextMeetingSection } from '@/components/meetings/next-meeting-section';
 import { SupervisionWeek } from '@/components/meetings/supervision-week';
 import { LogShortcut } from '@/components/supervision-log/log-shortcut';
+import { Deferred } from '@/components/ui/deferred';
 import { Row } from '@/components/ui/flex';
 import { QueryFallback } from '@/components/ui/query-fallback';
 import { ShortcutCard } from '@/components/ui/shortcut-card';
@@ -59,7 +60,11 @@ export function DashboardContent({ supervision, chaptersState }: DashboardConten
           />
         )}
       </Row>
-      {hasChapters && <ChapterSection supervision={supervision} chapters={chapters} />}
+      {hasChapters && (
+        <Deferred>
+          <ChapterSection supervision={supervision} chapters={chapters} />
+        </Deferred>
+      )}
     </>
   );
 }

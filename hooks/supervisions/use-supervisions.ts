@@ -3,7 +3,7 @@ import type { Supervision } from '@/domain/supervisions/supervision';
 import { useLiveQuery } from '@/hooks/use-live-query';
 import { useStoredValue } from '@/hooks/use-stored-value';
 import { mapQueryState, type QueryState } from '@/lib/cache/live-query';
-import { getCacheKey } from '@/lib/storage/storage-keys';
+import { getSelectedSupervisionKey } from '@/lib/storage/storage-keys';
 import { selectSupervision } from '@/lib/supervisions/select-supervision';
 import { SUPERVISIONS_QUERY } from '@/lib/supervisions/supervision-queries';
 
@@ -28,9 +28,7 @@ export function useSupervision(supervisionId: string): QueryState<Supervision | 
 /** The supervision that a student's tabs show. */
 export function useSelectedSupervision(): SupervisionSelection {
   const { uid } = useSession();
-  const [selectedId, setSelectedId] = useStoredValue<string>(
-    getCacheKey(uid, 'selectedSupervisionId'),
-  );
+  const [selectedId, setSelectedId] = useStoredValue<string>(getSelectedSupervisionKey(uid));
   const supervisionsState = useSupervisions();
 
   const state: QueryState<Supervision | null> =

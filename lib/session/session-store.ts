@@ -8,7 +8,13 @@ import { MessageQueue } from '@/lib/chat/message-queue';
 import type { Account } from '@/lib/launch-state';
 import { OPEN_MEETINGS_QUERY } from '@/lib/meetings/meeting-queries';
 import type { Services } from '@/lib/services';
-import { ACCOUNT_KEY, getUnsentKey, PENDING_SIGN_OUT_KEY } from '@/lib/storage/storage-keys';
+import {
+  ACCOUNT_KEY,
+  getSelectedSupervisionKey,
+  getUnsentKey,
+  PENDING_SIGN_OUT_KEY,
+} from '@/lib/storage/storage-keys';
+import { getStoredValueQuery } from '@/lib/storage/stored-value-query';
 import { deleteKeys, listKeys, loadValue, saveValue } from '@/lib/storage/versioned-storage';
 import { SUPERVISIONS_QUERY } from '@/lib/supervisions/supervision-queries';
 
@@ -46,8 +52,12 @@ export class SessionStore {
       ACTIVE_CHAPTERS_QUERY,
       OPEN_MEETINGS_QUERY,
     ];
+    const selectionQuery = getStoredValueQuery(account.uid, getSelectedSupervisionKey(account.uid));
 
-    await Promise.all(queries.map((query) => session.liveQueries.restoreQuery(query)));
+    await Promise.all([
+      ...queries.map((query) => session.liveQueries.restoreQuery(query)),
+      this.queryClient.prefetchQuery(selectionQuery),
+    ]);
     this.session = session;
   }
 

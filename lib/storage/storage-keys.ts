@@ -8,6 +8,10 @@ export function getCacheKey(uid: string, name: string = ''): string {
   return `cache/${uid}/${name}`;
 }
 
+export function getSelectedSupervisionKey(uid: string): string {
+  return getCacheKey(uid, 'selectedSupervisionId');
+}
+
 /** Text that exists only on this phone. Without `name`, returns the prefix of all such keys. */
 export function getUnsentKey(uid: string, name: string = ''): string {
   return `unsent/${uid}/${name}`;
