@@ -3,15 +3,13 @@ import { startTransition, useEffect, useState } from 'react';
 
 import { useCurrentUser } from '@/contexts/session-context';
 import type { Role } from '@/domain/accounts/user';
-import { useSelectedSupervision } from '@/hooks/supervisions/use-supervisions';
-import { useLiveQuery } from '@/hooks/use-live-query';
-import { getThreadQuery } from '@/lib/chat/chat-queries';
+import { useSupervisions } from '@/hooks/supervisions/use-supervisions';
 
 /** Leaves time for the screen before it to be painted. */
 const PRELOAD_DELAY_MS = 200;
 
 const PRELOADED_ROUTE_NAMES: Record<Role, string[]> = {
-  student: ['chapters', 'meetings', 'settings'],
+  student: ['chapters', 'meetings', 'chat', 'settings'],
   lecturer: ['reviews', 'meetings', 'chat', 'settings'],
 };
 
@@ -21,12 +19,12 @@ const PRELOADED_ROUTE_NAMES: Record<Role, string[]> = {
  */
 export function usePreloadedTabs(): string[] {
   const { role } = useCurrentUser();
-  const supervision = useSelectedSupervision().state.data;
+  const hasSupervision = Boolean(useSupervisions().data?.length);
   const isFocused = useIsFocused();
   const [preloadedCount, setPreloadedCount] = useState(0);
 
   const routeNames = PRELOADED_ROUTE_NAMES[role];
-  const shouldPreload = isFocused && Boolean(supervision) && preloadedCount < routeNames.length;
+  const shouldPreload = isFocused && hasSupervision && preloadedCount < routeNames.length;
 
   useEffect(() => {
     if (!shouldPreload) {
@@ -37,10 +35,6 @@ export function usePreloadedTabs(): string[] {
     const timer = setTimeout(() => requestIdleCallback(preloadNextTab), PRELOAD_DELAY_MS);
     return () => clearTimeout(timer);
   }, [preloadedCount, shouldPreload]);
-
-  // A thread must be on screen to scroll to its end, so only its messages are preloaded.
-  const hasThreadTab = role === 'student' && supervision && preloadedCount > 0;
-  useLiveQuery(hasThreadTab ? getThreadQuery(supervision.id) : null);
 
   return routeNames.slice(0, preloadedCount);
 }

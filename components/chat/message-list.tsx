@@ -1,10 +1,12 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useState, type ReactElement, type ReactNode, type RefObject } from 'react';
+import { useNavigation } from 'expo-router';
+import { useEffect, useState, type ReactElement, type ReactNode, type RefObject } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View, type NativeScrollEvent } from 'react-native';
 
 import { DaySeparator } from '@/components/chat/day-separator';
 import { MessageRow } from '@/components/chat/message-row';
+import { ReadReceiptSender } from '@/components/chat/read-receipt-sender';
 import { ThreadFallback } from '@/components/chat/thread-fallback';
 import { Column } from '@/components/ui/flex';
 import { IconAction } from '@/components/ui/icon-action';
@@ -14,6 +16,7 @@ import { useSession } from '@/contexts/session-context';
 import { useTheme } from '@/contexts/theme-context';
 import type { SupervisionStatus } from '@/domain/supervisions/supervision';
 import { useThread } from '@/hooks/chat/use-thread';
+import { useLocale } from '@/hooks/use-locale';
 import type { ThreadItem } from '@/lib/chat/thread-items';
 
 /** Within this fraction of its height from the end, the list scrolls to each new message. */
@@ -47,8 +50,17 @@ export function MessageList({
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { uid } = useSession();
-  const { state, pagination } = useThread(supervisionId);
+  const navigation = useNavigation();
+  const locale = useLocale();
+  const { state, pagination, newestUnreadId } = useThread(supervisionId);
   const [isEndVisible, setIsEndVisible] = useState(true);
+
+  // A hidden tab's native views are detached, so its list may have missed a scroll to the end.
+  useEffect(() => {
+    if (isEndVisible) {
+      return navigation.addListener('focus', onScrollToNewest);
+    }
+  }, [isEndVisible, navigation, onScrollToNewest]);
 
   function renderItem({ item }: { item: ThreadItem }): ReactElement {
     return item.type === 'day' ? (
@@ -56,6 +68,7 @@ export function MessageList({
     ) : (
       <MessageRow
         message={item.message}
+        locale={locale}
         isOwnMessage={item.message.senderId === uid}
         supervisionStatus={supervisionStatus}
       />
@@ -94,6 +107,7 @@ export function MessageList({
           />
         </View>
       )}
+      <ReadReceiptSender supervisionId={supervisionId} newestUnreadId={newestUnreadId} />
     </Column>
   );
 }

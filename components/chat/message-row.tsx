@@ -10,25 +10,26 @@ import { Text } from '@/components/ui/text';
 import { RADII, SIZES, SPACING } from '@/constants/theme';
 import { useTheme } from '@/contexts/theme-context';
 import type { SupervisionStatus } from '@/domain/supervisions/supervision';
-import { useLocale } from '@/hooks/use-locale';
 import { getMessageStatus, type ThreadMessage } from '@/lib/chat/thread-items';
 import { formatDate } from '@/locales/format-date';
+import type { Locale } from '@/locales/locale';
 
 const MAX_BUBBLE_WIDTH = '82%';
 
 interface MessageRowProps {
   message: ThreadMessage;
+  locale: Locale;
   isOwnMessage: boolean;
   supervisionStatus: SupervisionStatus;
 }
 
 export const MessageRow = memo(function MessageRow({
   message,
+  locale,
   isOwnMessage,
   supervisionStatus,
 }: MessageRowProps): ReactNode {
   const { colors } = useTheme();
-  const locale = useLocale();
 
   const senderStyle = isOwnMessage
     ? [styles.ownBubble, { backgroundColor: colors.surfaceTinted }]

@@ -3,16 +3,16 @@ import { useMutation } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
 import { useServices } from '@/contexts/services-context';
-import { useSession } from '@/contexts/session-context';
-import type { Message } from '@/domain/messages/message';
 import { useIsInForeground } from '@/hooks/chat/use-is-in-foreground';
 import { useCommand } from '@/hooks/use-command';
 import { useIsOnline } from '@/hooks/use-is-online';
 import { NetworkError } from '@/lib/network-error';
 
 /** Marks the received messages as read while the screen is visible, one request at a time. */
-export function useMarkMessagesRead(supervisionId: string, newestFirstMessages: Message[]): void {
-  const { uid } = useSession();
+export function useMarkMessagesRead(
+  supervisionId: string,
+  newestUnreadId: string | undefined,
+): void {
   const { crashReporter } = useServices();
   const markMessagesRead = useCommand('markMessagesRead');
   const isFocused = useIsFocused();
@@ -30,9 +30,6 @@ export function useMarkMessagesRead(supervisionId: string, newestFirstMessages: 
     onError: (error) => crashReporter.reportError(error),
   });
 
-  const newestUnreadId = newestFirstMessages.find(
-    ({ senderId, readAt }) => senderId !== uid && readAt === null,
-  )?.id;
   const canRequest = isFocused && isInForeground && isOnline && !isPending;
 
   useEffect(() => {
