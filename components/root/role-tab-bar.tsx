@@ -1,54 +1,49 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
-import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { memo, type ReactNode } from 'react';
 
-import { TabBar, type TabDefinition } from '@/components/root/tab-bar';
+import { TabBar } from '@/components/root/tab-bar';
+import { TabButton, type TabButtonProps, type TabSelection } from '@/components/root/tab-button';
 import { useCurrentUser } from '@/contexts/session-context';
-import { useIsUnlinkedStudent } from '@/hooks/accounts/use-is-unlinked-student';
 import { useUnreadMessageCount } from '@/hooks/chat/use-unread-message-count';
 import { useMeetingRequestCount } from '@/hooks/meetings/use-request-count';
 import { useReviewCount } from '@/hooks/reviews/use-review-count';
 
-export function RoleTabBar(props: BottomTabBarProps): ReactNode {
-  const { t } = useTranslation();
-  const isStudent = useCurrentUser().role === 'student';
-  const isUnlinked = useIsUnlinkedStudent();
-  const reviewCount = useReviewCount();
-  const meetingRequestCount = useMeetingRequestCount();
-  const unreadMessageCount = useUnreadMessageCount();
+// The bar renders twice for each change of tab, so each button observes its own count.
+const ReviewsTabButton = memo(function ReviewsTabButton(props: TabButtonProps): ReactNode {
+  return <TabButton {...props} badgeCount={useReviewCount()} />;
+});
 
-  const tabs: TabDefinition[] = [
-    isStudent
-      ? { routeName: 'index', label: t('tabs.home'), icon: 'home' }
-      : { routeName: 'index', label: t('tabs.students'), icon: 'people' },
-    isStudent
-      ? { routeName: 'chapters', label: t('tabs.chapters'), icon: 'book' }
-      : {
-          routeName: 'reviews',
-          label: t('tabs.reviews'),
-          icon: 'file-tray-full',
-          badgeCount: reviewCount,
-        },
-    {
-      routeName: 'meetings',
-      label: t('tabs.meetings'),
-      icon: 'calendar',
-      badgeCount: meetingRequestCount,
-    },
-    {
-      routeName: 'chat',
-      label: isStudent ? t('tabs.chat') : t('tabs.chats'),
-      icon: isStudent ? 'chatbubble' : 'chatbubbles',
-      badgeCount: unreadMessageCount,
-    },
-    { routeName: 'settings', label: t('tabs.settings'), icon: 'settings' },
-  ];
+const MeetingsTabButton = memo(function MeetingsTabButton(props: TabButtonProps): ReactNode {
+  return <TabButton {...props} badgeCount={useMeetingRequestCount()} />;
+});
 
-  // An unlinked student has no tab bar, only the space that it leaves for the home bar.
-  return isUnlinked ? (
-    <View style={{ height: props.insets.bottom }} />
+const ChatTabButton = memo(function ChatTabButton(props: TabButtonProps): ReactNode {
+  return <TabButton {...props} badgeCount={useUnreadMessageCount()} />;
+});
+
+export function RoleTabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
+  const { role } = useCurrentUser();
+
+  function getSelection(routeName: string): TabSelection {
+    const isSelected = state.routes[state.index]?.name === routeName;
+    return { routeName, isSelected, onSelect: navigation.navigate };
+  }
+
+  return role === 'student' ? (
+    <TabBar bottomInset={insets.bottom}>
+      <TabButton {...getSelection('index')} name="home" />
+      <TabButton {...getSelection('chapters')} name="chapters" />
+      <TabButton {...getSelection('meetings')} name="meetings" />
+      <ChatTabButton {...getSelection('chat')} name="chat" />
+      <TabButton {...getSelection('settings')} name="settings" />
+    </TabBar>
   ) : (
-    <TabBar {...props} tabs={tabs} />
+    <TabBar bottomInset={insets.bottom}>
+      <TabButton {...getSelection('index')} name="students" />
+      <ReviewsTabButton {...getSelection('reviews')} name="reviews" />
+      <MeetingsTabButton {...getSelection('meetings')} name="meetings" />
+      <ChatTabButton {...getSelection('chat')} name="chats" />
+      <TabButton {...getSelection('settings')} name="settings" />
+    </TabBar>
   );
 }
