@@ -4,6 +4,7 @@ import { listOrderedChapters, saveChapterOrder } from '@/functions/src/chapters/
 import { loadActiveSupervision, loadMemberRecord } from '@/functions/src/commands/authorization';
 import type { CommandContext } from '@/functions/src/commands/command-context';
 import { getCollection } from '@/functions/src/database/collections';
+import { waitForReads } from '@/functions/src/database/wait-for-reads';
 import { removeFile } from '@/functions/src/files/stored-files';
 import { createActivityEvent } from '@/functions/src/history/create-activity-event';
 import { createNotification } from '@/functions/src/notifications/create-notification';
@@ -15,9 +16,9 @@ export async function deleteChapter(
 ): Promise<void> {
   const { transaction } = context;
   const chapter = await loadMemberRecord(context, 'chapters', chapterId);
-  const supervision = await loadActiveSupervision(context, chapter.supervisionId, 'student');
-  const [chapters, drafts, notes] = await Promise.all([
-    listOrderedChapters(transaction, supervision.id),
+  const [supervision, chapters, drafts, notes] = await waitForReads([
+    loadActiveSupervision(context, chapter.supervisionId, 'student'),
+    listOrderedChapters(transaction, chapter.supervisionId),
     transaction.listRecords(getCollection('drafts').where('chapterId', '==', chapterId)),
     transaction.listRecords(getCollection('notes').where('chapterId', '==', chapterId)),
   ]);

@@ -6,9 +6,10 @@ import {
   getChapterEventContent,
   getDraftEventContent,
 } from '@/functions/src/chapters/chapter-event-content';
-import { loadActiveSupervision, loadMemberRecord } from '@/functions/src/commands/authorization';
+import { loadActiveSupervision } from '@/functions/src/commands/authorization';
 import type { CommandContext } from '@/functions/src/commands/command-context';
 import { getCollection } from '@/functions/src/database/collections';
+import { waitForReads } from '@/functions/src/database/wait-for-reads';
 import { assertUnusedIds } from '@/functions/src/drafts/assert-unused-ids';
 import { loadUploadedFile } from '@/functions/src/drafts/load-uploaded-file';
 import { retainFile } from '@/functions/src/files/stored-files';
@@ -21,13 +22,15 @@ export async function createDraft(
   { chapterId, draftId, ...uploadedFile }: ParsedInput<'createDraft'>,
 ): Promise<CommandResult<'createDraft'>> {
   const { transaction, actorId, now } = context;
-  const chapter = await loadMemberRecord(context, 'chapters', chapterId);
-  const supervision = await loadActiveSupervision(context, chapter.supervisionId, 'student');
-  await assertUnusedIds(transaction, 'drafts', [draftId]);
+  const state = await loadReviewState(context, chapterId);
+  const { chapter } = state;
 
-  const storageKey = getDraftStorageKey(supervision.id, draftId);
-  const file = await loadUploadedFile(transaction, storageKey, uploadedFile);
-  const state = await loadReviewState(transaction, chapter);
+  const storageKey = getDraftStorageKey(chapter.supervisionId, draftId);
+  const [supervision, , file] = await waitForReads([
+    loadActiveSupervision(context, chapter.supervisionId, 'student'),
+    assertUnusedIds(transaction, 'drafts', [draftId]),
+    loadUploadedFile(transaction, storageKey, uploadedFile),
+  ]);
 
   const draft: Draft = {
     ...file,

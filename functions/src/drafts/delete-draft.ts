@@ -6,6 +6,7 @@ import { getChapterEventContent } from '@/functions/src/chapters/chapter-event-c
 import { loadActiveSupervision, loadMemberRecord } from '@/functions/src/commands/authorization';
 import type { CommandContext } from '@/functions/src/commands/command-context';
 import { getCollection } from '@/functions/src/database/collections';
+import { waitForReads } from '@/functions/src/database/wait-for-reads';
 import { removeFile } from '@/functions/src/files/stored-files';
 import { createActivityEvent } from '@/functions/src/history/create-activity-event';
 import { createNotification } from '@/functions/src/notifications/create-notification';
@@ -31,13 +32,13 @@ export async function deleteDraft(
 ): Promise<void> {
   const { transaction } = context;
   const draft = await loadMemberRecord(context, 'drafts', draftId);
-  const supervision = await loadActiveSupervision(context, draft.supervisionId, 'student');
-  const chapter = await loadMemberRecord(context, 'chapters', draft.chapterId);
-  const [state, drafts, notes] = await Promise.all([
-    loadReviewState(transaction, chapter),
-    transaction.listRecords(getCollection('drafts').where('chapterId', '==', chapter.id)),
+  const [supervision, state, drafts, notes] = await waitForReads([
+    loadActiveSupervision(context, draft.supervisionId, 'student'),
+    loadReviewState(context, draft.chapterId),
+    transaction.listRecords(getCollection('drafts').where('chapterId', '==', draft.chapterId)),
     transaction.listRecords(getCollection('notes').where('draftId', '==', draftId)),
   ]);
+  const { chapter } = state;
 
   if (notes.length > 0) {
     throw new CommandError(

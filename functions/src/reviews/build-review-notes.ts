@@ -6,6 +6,7 @@ import { NOTE_DEFAULTS, type Note } from '@/domain/reviews/note';
 import type { ReviewNote } from '@/domain/reviews/review-commands';
 import { loadMemberRecord } from '@/functions/src/commands/authorization';
 import type { CommandContext } from '@/functions/src/commands/command-context';
+import { waitForReads } from '@/functions/src/database/wait-for-reads';
 import { assertUnusedIds } from '@/functions/src/drafts/assert-unused-ids';
 import { loadUploadedFile } from '@/functions/src/drafts/load-uploaded-file';
 
@@ -44,7 +45,12 @@ export async function buildReviewNotes(
     return [];
   }
 
-  const draft = await loadMemberRecord(context, 'drafts', draftId);
+  const noteIds = notes.map((note) => note.noteId);
+  const [draft] = await waitForReads([
+    loadMemberRecord(context, 'drafts', draftId),
+    assertUnusedIds(context.transaction, 'notes', noteIds),
+  ]);
+
   if (draft.chapterId !== chapterId) {
     throw new CommandError(
       'not_found',
@@ -52,13 +58,8 @@ export async function buildReviewNotes(
     );
   }
 
-  const noteIds = notes.map((note) => note.noteId);
-  await assertUnusedIds(context.transaction, 'notes', noteIds);
-
   // The notes are 1 ms apart, so that sorting by time keeps the order in which they were written.
-  const records: Note[] = [];
-  for (const [index, note] of notes.entries()) {
-    records.push(await buildNote(context, draft, note, context.now + index));
-  }
-  return records;
+  return waitForReads(
+    notes.map((note, index) => buildNote(context, draft, note, context.now + index)),
+  );
 }

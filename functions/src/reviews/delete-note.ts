@@ -6,6 +6,7 @@ import { getChapterEventContent } from '@/functions/src/chapters/chapter-event-c
 import { loadActiveSupervision, loadMemberRecord } from '@/functions/src/commands/authorization';
 import type { CommandContext } from '@/functions/src/commands/command-context';
 import { getCollection } from '@/functions/src/database/collections';
+import { waitForReads } from '@/functions/src/database/wait-for-reads';
 import { removeFile } from '@/functions/src/files/stored-files';
 import { createActivityEvent } from '@/functions/src/history/create-activity-event';
 import { loadReviewState, saveReviewState } from '@/functions/src/reviews/review-state-store';
@@ -64,17 +65,15 @@ export async function deleteNote(
 ): Promise<void> {
   const { transaction, actorId } = context;
   const note = await loadMemberRecord(context, 'notes', noteId);
-  const supervision = await loadActiveSupervision(context, note.supervisionId);
-  assertCanDelete(note, actorId);
-
-  const chapter = await loadMemberRecord(context, 'chapters', note.chapterId);
-  const [state, thread, quotingEvents] = await Promise.all([
-    loadReviewState(transaction, chapter),
+  const [supervision, state, thread, quotingEvents] = await waitForReads([
+    loadActiveSupervision(context, note.supervisionId),
+    loadReviewState(context, note.chapterId),
     loadThread(context, note),
     transaction.listRecords(
       getCollection('activityEvents').where('noteId', '==', noteId).where('actorId', '==', actorId),
     ),
   ]);
+  assertCanDelete(note, actorId);
 
   removeFromThread(context, note, thread);
   saveReviewState(context, state, applyNoteDeletion(state, noteId));
@@ -88,7 +87,7 @@ export async function deleteNote(
 
   const translationKey = note.parentNoteId ? 'replyDeleted' : 'noteDeleted';
   createActivityEvent(context, supervision, {
-    ...getChapterEventContent(translationKey, chapter, { version: note.draftVersion }),
+    ...getChapterEventContent(translationKey, state.chapter, { version: note.draftVersion }),
     type: 'note',
   });
 }

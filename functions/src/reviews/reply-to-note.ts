@@ -7,6 +7,7 @@ import { getDraftEventContent } from '@/functions/src/chapters/chapter-event-con
 import { loadActiveSupervision, loadMemberRecord } from '@/functions/src/commands/authorization';
 import type { CommandContext } from '@/functions/src/commands/command-context';
 import { getCollection } from '@/functions/src/database/collections';
+import { waitForReads } from '@/functions/src/database/wait-for-reads';
 import { createActivityEvent } from '@/functions/src/history/create-activity-event';
 import { createNotification } from '@/functions/src/notifications/create-notification';
 
@@ -15,8 +16,10 @@ export async function replyToNote(
   { noteId, body }: ParsedInput<'replyToNote'>,
 ): Promise<void> {
   const note = await loadMemberRecord(context, 'notes', noteId);
-  const supervision = await loadActiveSupervision(context, note.supervisionId);
-  const chapter = await loadMemberRecord(context, 'chapters', note.chapterId);
+  const [supervision, chapter] = await waitForReads([
+    loadActiveSupervision(context, note.supervisionId),
+    loadMemberRecord(context, 'chapters', note.chapterId),
+  ]);
 
   const reply: Note = {
     ...note,

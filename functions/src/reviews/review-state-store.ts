@@ -1,21 +1,26 @@
 import { isDeepStrictEqual } from 'node:util';
 
-import type { Chapter } from '@/domain/chapters/chapter';
 import type { ReviewState } from '@/domain/reviews/review-state';
+import { loadMemberRecord } from '@/functions/src/commands/authorization';
+import type { CommandContext } from '@/functions/src/commands/command-context';
 import { getCollection } from '@/functions/src/database/collections';
-import type { RecordTransaction, WriteContext } from '@/functions/src/database/record-transaction';
+import type { WriteContext } from '@/functions/src/database/record-transaction';
+import { waitForReads } from '@/functions/src/database/wait-for-reads';
 import { scheduleDeadlineReminders } from '@/functions/src/reminders/deadline-reminders';
 
 export async function loadReviewState(
-  transaction: RecordTransaction,
-  chapter: Chapter,
+  context: CommandContext,
+  chapterId: string,
 ): Promise<ReviewState> {
-  const notes = await transaction.listRecords(
-    getCollection('notes')
-      .where('chapterId', '==', chapter.id)
-      .where('isRevisionRequest', '==', true)
-      .where('resolved', '==', false),
-  );
+  const [chapter, notes] = await waitForReads([
+    loadMemberRecord(context, 'chapters', chapterId),
+    context.transaction.listRecords(
+      getCollection('notes')
+        .where('chapterId', '==', chapterId)
+        .where('isRevisionRequest', '==', true)
+        .where('resolved', '==', false),
+    ),
+  ]);
   return { chapter, notes };
 }
 

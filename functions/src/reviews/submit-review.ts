@@ -2,7 +2,7 @@ import type { Chapter } from '@/domain/chapters/chapter';
 import type { ParsedInput } from '@/domain/commands/command-definitions';
 import { CommandError } from '@/domain/commands/command-error';
 import { applyReview, type Review } from '@/domain/reviews/review-state';
-import { loadActiveSupervision, loadMemberRecord } from '@/functions/src/commands/authorization';
+import { loadActiveSupervision } from '@/functions/src/commands/authorization';
 import type { CommandContext } from '@/functions/src/commands/command-context';
 import { retainFile } from '@/functions/src/files/stored-files';
 import { buildReviewNotes } from '@/functions/src/reviews/build-review-notes';
@@ -44,10 +44,10 @@ export async function submitReview(
   context: CommandContext,
   input: ParsedInput<'submitReview'>,
 ): Promise<void> {
-  const chapter = await loadMemberRecord(context, 'chapters', input.chapterId);
+  const state = await loadReviewState(context, input.chapterId);
+  const { chapter } = state;
   const supervision = await loadActiveSupervision(context, chapter.supervisionId, 'lecturer');
   const decision = buildDecision(chapter, input, context.now);
-  const state = await loadReviewState(context.transaction, chapter);
   const newNotes = await buildReviewNotes(context, input);
 
   // A form saved on the phone can name a note that has since been resolved or deleted.
