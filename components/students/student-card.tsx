@@ -1,3 +1,4 @@
+import { replaceEqualDeep } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import { memo, type ReactNode } from 'react';
 
@@ -11,11 +12,16 @@ import { Text } from '@/components/ui/text';
 import { calculateProgressPercent } from '@/domain/chapters/chapter-progress';
 import type { StudentSummary } from '@/lib/students/student-summaries';
 
-export const StudentCard = memo(function StudentCard({
-  student,
-}: {
+interface StudentCardProps {
   student: StudentSummary;
-}): ReactNode {
+}
+
+/** A change to one student rebuilds every summary, so references cannot be compared. */
+function arePropsEqual(previous: StudentCardProps, next: StudentCardProps): boolean {
+  return replaceEqualDeep(previous.student, next.student) === previous.student;
+}
+
+export const StudentCard = memo(function StudentCard({ student }: StudentCardProps): ReactNode {
   const { id, status, studentName, studentIdNumber, thesisTitle, chapters } = student;
   const isActive = status === 'active';
 
@@ -44,4 +50,4 @@ export const StudentCard = memo(function StudentCard({
       )}
     </Card>
   );
-});
+}, arePropsEqual);
