@@ -2,7 +2,7 @@ import type { LiveQuery } from '@/lib/cache/live-query';
 import type { PagedQuery } from '@/lib/cache/query-pages';
 import { getSupervisionRecordsQuery } from '@/lib/supervisions/supervision-queries';
 
-const THREAD_PAGE_SIZE = 30;
+const THREAD_PAGE_SIZE = 40;
 const MAX_UNREAD_MESSAGE_COUNT = 500;
 
 export function getThreadQuery(supervisionId: string): PagedQuery<'messages'> {
