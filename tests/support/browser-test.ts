@@ -16,21 +16,32 @@ async function listSeriousViolations(page) {
     .flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.html}`));
 }
 
+/** Unloads the app first, which closes its listeners in the emulator. */
+async function closeApp(context) {
+  await Promise.all(context.pages().map((page) => page.goto('about:blank')));
+  await context.close();
+}
+
 export const test = baseTest.extend({
+  /** Off by default, because text locators also match hidden tabs. */
+  preloadsTabs: [false, { option: true }],
+
   /** Translates into the project's language. */
   t: async ({ locale }, provide) => provide(createI18n(locale).t),
 
   /** Opens `url` as a separate phone, signed in as `user` if there is one, and returns its page. */
-  openApp: async ({ browser, locale, t }, provide) => {
+  openApp: async ({ browser, locale, t, preloadsTabs }, provide) => {
     const contexts = [];
 
     await provide(async (user, url) => {
       const context = await browser.newContext({ reducedMotion: 'reduce' });
       contexts.push(context);
-      // Text locators also match hidden tabs, so the app gets no idle time in which to preload them.
-      await context.addInitScript(() => {
-        window.requestIdleCallback = () => 0;
-      });
+      if (!preloadsTabs) {
+        await context.addInitScript(() => {
+          window.requestIdleCallback = () => 0;
+        });
+      }
+
       const page = await context.newPage();
 
       if (user) {
@@ -43,7 +54,7 @@ export const test = baseTest.extend({
       return page;
     });
 
-    await Promise.all(contexts.map((context) => context.close()));
+    await Promise.all(contexts.map(closeApp));
   },
 });
 
