@@ -1,10 +1,8 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen } from '@testing-library/react-native';
 
 import { createSupervisionFixture } from '@/dev/backend/supervision-fixture';
 import { runCommandAs } from '@/dev/backend/test-user';
-import { getCacheKey } from '@/lib/storage/storage-keys';
-import { listKeys } from '@/lib/storage/versioned-storage';
+import { corruptCache } from '@/tests/support/device-storage';
 import { killApp, renderApp } from '@/tests/support/render-app';
 
 const thesisTitle = 'Queue prediction for community health centres';
@@ -36,8 +34,7 @@ it('opens on cached data when offline', async () => {
 it('starts when every cache entry is unreadable', async () => {
   const { student } = await launchAsLinkedStudent();
   await killApp();
-  const cacheKeys = await listKeys(getCacheKey(student.uid));
-  await AsyncStorage.multiSet(cacheKeys.map((key) => [key, '{"formatVers']));
+  await corruptCache(student);
 
   await renderApp({ user: student });
 

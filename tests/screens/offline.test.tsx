@@ -4,6 +4,7 @@ import { createDraftFixture, requestRevision } from '@/dev/backend/chapter-fixtu
 import { createApprovedMeeting } from '@/dev/backend/meeting-fixture';
 import { createMessage } from '@/dev/backend/message-fixture';
 import { killApp, renderApp } from '@/tests/support/render-app';
+import { resolvePath } from '@/tests/support/screen-tables';
 
 let fixture;
 
@@ -13,10 +14,6 @@ beforeAll(async () => {
   await createApprovedMeeting(fixture, { agenda: 'Dataset split' });
   await createMessage(fixture, { body: 'Selamat pagi, Bu.' });
 });
-
-function resolveUrl(urlTemplate) {
-  return urlTemplate.replace(/:(\w+)/g, (_, field) => fixture[field]);
-}
 
 it.each([
   ['Dashboard', 'student', '/', 'Dataset split'],
@@ -33,8 +30,8 @@ it.each([
   ['History', 'student', '/supervisions/:supervisionId/history', 'Research Method v1 uploaded'],
   ['Chat', 'student', '/chat', 'Selamat pagi, Bu.'],
   ['Notifications', 'lecturer', '/notifications', 'Research Method v1 uploaded'],
-])('shows %s from the cache after an offline launch', async (_, role, urlTemplate, text) => {
-  const launchOptions = { user: fixture[role], url: resolveUrl(urlTemplate) };
+])('shows %s from the cache after an offline launch', async (_, role, path, text) => {
+  const launchOptions = { user: fixture[role], url: resolvePath(path, fixture) };
   await renderApp(launchOptions);
   await screen.findByText(text);
   await killApp();

@@ -51,6 +51,7 @@ it('stays open when the student declines to discard the change', async () => {
 
   await pressButton('Close');
 
+  expect(confirmationDialog.requestConfirmation).toHaveBeenCalledTimes(1);
   expect(screen.getByDisplayValue('A new title')).toBeOnTheScreen();
 });
 

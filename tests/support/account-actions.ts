@@ -4,8 +4,6 @@ import { focusManager } from '@tanstack/react-query';
 import { act, screen } from '@testing-library/react-native';
 
 import { TEST_PASSWORD } from '@/dev/test-logins';
-import { getUnsentKey } from '@/lib/storage/storage-keys';
-import { saveValue } from '@/lib/storage/versioned-storage';
 import { getRecord } from '@/tests/support/records';
 import { fillField, pressButton, pressControl } from '@/tests/support/screen-actions';
 import { waitUntil } from '@/tests/support/wait-until';
@@ -54,10 +52,6 @@ export async function submitAccountDeletion(password = TEST_PASSWORD) {
 export async function returnToForeground() {
   await act(async () => focusManager.setFocused(false));
   await act(async () => focusManager.setFocused(true));
-}
-
-export function storeUnsentText(user) {
-  return saveValue(getUnsentKey(user.uid, 'text'), 'Selamat siang, Bu');
 }
 
 /** Returns the user's profile once its `fieldName` equals `expected`. */

@@ -1,7 +1,5 @@
 import { screen } from '@testing-library/react-native';
 
-import { getUnsentKey } from '@/lib/storage/storage-keys';
-import { listKeys } from '@/lib/storage/versioned-storage';
 import { renderApp } from '@/tests/support/render-app';
 import { pressButton } from '@/tests/support/screen-actions';
 import { waitUntil } from '@/tests/support/wait-until';
@@ -26,8 +24,4 @@ export async function pickFile({ documentPicker }, file, buttonName = /^Upload v
 
 export function waitUntilSheetCloses(title) {
   return waitUntil(() => !screen.queryByRole('heading', { name: title }));
-}
-
-export function listUnsentKeys(user) {
-  return listKeys(getUnsentKey(user.uid));
 }

@@ -12,6 +12,16 @@ export function pressButton(name) {
   return pressControl('button', name);
 }
 
+/** Presses twice, with no render between the presses. */
+export async function doublePressButton(name) {
+  const button = await screen.findByRole('button', { name });
+
+  await act(async () => {
+    fireEvent.press(button);
+    fireEvent.press(button);
+  });
+}
+
 export async function fillField(label, text) {
   const input = await screen.findByLabelText(label);
   await act(async () => fireEvent.changeText(input, text));

@@ -4,6 +4,7 @@ import { createSupervisionFixture } from '@/dev/backend/supervision-fixture';
 import { runCommandAs } from '@/dev/backend/test-user';
 import { getDraftStorageKey } from '@/domain/files/storage-key';
 import { listRecords } from '@/tests/support/records';
+import { setSupervisionStatus } from '@/tests/support/supervision-status';
 
 const SINGLE_ROLE_COMMANDS = [
   ['createChapters', 'student'],
@@ -44,7 +45,7 @@ function listAllRecords() {
   return Promise.all(collectionNames.map((collectionName) => listRecords(collectionName)));
 }
 
-it.each(SINGLE_ROLE_COMMANDS)('allows %s only to the %s', async (commandName, role) => {
+it.each(SINGLE_ROLE_COMMANDS)('rejects %s unless role=%s', async (commandName, role) => {
   const { student, lecturer, inputs } = await createCommandFixture();
   const counterpart = role === 'student' ? lecturer : student;
 
@@ -64,8 +65,7 @@ it.each(COMMANDS)("rejects %s from another supervision's %s", async (commandName
 
 it.each(COMMANDS)('rejects %s in an archived supervision', async (commandName, role) => {
   const fixture = await createCommandFixture();
-  const { lecturer, supervisionId } = fixture;
-  await runCommandAs(lecturer, 'setSupervisionStatus', { supervisionId, status: 'archived' });
+  await setSupervisionStatus(fixture, 'archived');
 
   const result = runCommandAs(fixture[role], commandName, fixture.inputs[commandName]);
 

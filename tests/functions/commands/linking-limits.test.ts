@@ -1,18 +1,8 @@
 import { createLecturer, createSupervisionFixture } from '@/dev/backend/supervision-fixture';
 import { runCommandAs } from '@/dev/backend/test-user';
+import { createInviteCode } from '@/tests/support/invite-code';
 import { listRecords } from '@/tests/support/records';
-import { setSupervisionStatus } from '@/tests/support/supervision-status';
-
-async function createArchivedFixture() {
-  const fixture = await createSupervisionFixture();
-  await setSupervisionStatus(fixture, 'archived');
-  return fixture;
-}
-
-async function createCode(lecturer) {
-  const { code } = await runCommandAs(lecturer, 'createInviteCode', {});
-  return code;
-}
+import { createArchivedFixture, setSupervisionStatus } from '@/tests/support/supervision-status';
 
 function redeemCode(student, code) {
   return runCommandAs(student, 'redeemInviteCode', { code, thesisTitle: 'Rice leaf disease' });
@@ -67,7 +57,7 @@ describe('linking', () => {
   it("accepts two of three lecturers' codes that are redeemed concurrently", async () => {
     const { student } = await createArchivedFixture();
     const lecturers = await Promise.all([createLecturer(), createLecturer(), createLecturer()]);
-    const codes = await Promise.all(lecturers.map(createCode));
+    const codes = await Promise.all(lecturers.map(createInviteCode));
 
     await Promise.allSettled(codes.map((code) => redeemCode(student, code)));
 
@@ -76,7 +66,7 @@ describe('linking', () => {
 
   it("accepts one of a lecturer's two codes that are redeemed concurrently", async () => {
     const { student, lecturer } = await createArchivedFixture();
-    const codes = await Promise.all([createCode(lecturer), createCode(lecturer)]);
+    const codes = await Promise.all([createInviteCode(lecturer), createInviteCode(lecturer)]);
 
     await Promise.allSettled(codes.map((code) => redeemCode(student, code)));
 
@@ -106,7 +96,7 @@ describe('reactivating', () => {
 
   it('leaves one active supervision when the student links concurrently', async () => {
     const fixture = await createArchivedFixture();
-    const code = await createCode(fixture.lecturer);
+    const code = await createInviteCode(fixture.lecturer);
 
     await Promise.allSettled([
       redeemCode(fixture.student, code),

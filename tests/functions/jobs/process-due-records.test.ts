@@ -26,6 +26,8 @@ async function processRecordsWithOneFailure() {
   );
 }
 
+beforeEach(() => logger.error.mockClear());
+
 it('rolls back only the record that fails', async () => {
   await processRecordsWithOneFailure();
 

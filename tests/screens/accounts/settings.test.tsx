@@ -1,4 +1,4 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
 import {
@@ -9,7 +9,12 @@ import {
 import { createFakePushService } from '@/dev/fakePush';
 import { returnToForeground } from '@/tests/support/account-actions';
 import { killApp, renderApp } from '@/tests/support/render-app';
-import { fillField, pressButton, pressControl } from '@/tests/support/screen-actions';
+import {
+  doublePressButton,
+  fillField,
+  pressButton,
+  pressControl,
+} from '@/tests/support/screen-actions';
 import { setSupervisionStatus } from '@/tests/support/supervision-status';
 
 async function openSettings(services = {}) {
@@ -35,12 +40,8 @@ it('shows a corrected ID number with its leading zeros', async () => {
 
 it('opens one sheet on a double tap', async () => {
   await openSettings();
-  const row = await screen.findByRole('button', { name: 'Theme' });
 
-  await act(async () => {
-    fireEvent.press(row);
-    fireEvent.press(row);
-  });
+  await doublePressButton('Theme');
 
   expect(await screen.findAllByText('Dark', { includeHiddenElements: true })).toHaveLength(1);
 });

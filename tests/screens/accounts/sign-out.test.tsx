@@ -1,17 +1,14 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen, waitFor } from '@testing-library/react-native';
 import { getAuth } from 'firebase-admin/auth';
 
 import { createSignedInClient } from '@/dev/backend/signed-in-client';
 import { createStudent, createSupervisionFixture } from '@/dev/backend/supervision-fixture';
-import { getUnsentKey } from '@/lib/storage/storage-keys';
-import { listKeys } from '@/lib/storage/versioned-storage';
 import {
   completeSignOut,
-  storeUnsentText,
   submitSignIn,
   waitForProfileField,
 } from '@/tests/support/account-actions';
+import { dumpStorage, listUnsentKeys, storeUnsentText } from '@/tests/support/device-storage';
 import { getRecord } from '@/tests/support/records';
 import { killApp, renderApp } from '@/tests/support/render-app';
 import { failNextRequest } from '@/tests/support/request-faults';
@@ -32,10 +29,6 @@ async function expireSession({ currentUser }) {
   await screen.findByText('Welcome back');
 }
 
-async function dumpStorage() {
-  return JSON.stringify(await AsyncStorage.multiGet(await AsyncStorage.getAllKeys()));
-}
-
 it('keeps unsent work when the warning about it is declined', async () => {
   const { student, confirmationDialog } = await openSettingsWithUnsentText();
   confirmationDialog.requestConfirmation.mockResolvedValue(false);
@@ -45,7 +38,7 @@ it('keeps unsent work when the warning about it is declined', async () => {
   expect(confirmationDialog.requestConfirmation).toHaveBeenCalledWith(
     expect.objectContaining({ message: expect.stringContaining("you haven't sent") }),
   );
-  expect(await listKeys(getUnsentKey(student.uid))).toHaveLength(1);
+  expect(await listUnsentKeys(student)).toHaveLength(1);
 });
 
 it('leaves nothing of the account on the phone', async () => {
@@ -64,7 +57,7 @@ it('deletes unsent work although the downloads cannot be cleared', async () => {
 
   await completeSignOut();
 
-  await waitFor(async () => expect(await listKeys(getUnsentKey(student.uid))).toEqual([]));
+  await waitFor(async () => expect(await listUnsentKeys(student)).toEqual([]));
 });
 
 it('removes the pushId from the profile and from the phone', async () => {
@@ -110,7 +103,7 @@ it('keeps unsent work when the session expires', async () => {
 
   await expireSession(firebase.auth);
 
-  expect(await listKeys(getUnsentKey(student.uid))).toHaveLength(1);
+  expect(await listUnsentKeys(student)).toHaveLength(1);
 });
 
 it("invalidates the phone's pushId when the session expires", async () => {

@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { createChapter, createChapterFixture } from '@/dev/backend/chapter-fixture';
 import { createStudent, createSupervisionFixture } from '@/dev/backend/supervision-fixture';
@@ -9,7 +9,7 @@ import { waitUntilSheetCloses } from '@/tests/support/chapter-screens';
 import { listRecords } from '@/tests/support/records';
 import { renderApp } from '@/tests/support/render-app';
 import { dropNextResponse } from '@/tests/support/request-faults';
-import { fillField, pressButton } from '@/tests/support/screen-actions';
+import { doublePressButton, fillField, pressButton } from '@/tests/support/screen-actions';
 
 async function listChapterTitles(supervisionId) {
   const chapters = await listRecords('chapters', { supervisionId });
@@ -100,12 +100,8 @@ it('offers the lecturer no way to add a chapter', async () => {
 it('opens a chapter once on a double tap', async () => {
   const { student } = await createChapterFixture();
   await renderApp({ user: student, url: '/chapters' });
-  const card = await screen.findByRole('button', { name: 'Research Method' });
 
-  await act(async () => {
-    fireEvent.press(card);
-    fireEvent.press(card);
-  });
+  await doublePressButton('Research Method');
 
   expect(await screen.findAllByText('Drafts', { includeHiddenElements: true })).toHaveLength(1);
 });

@@ -3,9 +3,8 @@ import { screen, waitFor } from '@testing-library/react-native';
 
 import { createDraftFixture } from '@/dev/backend/chapter-fixture';
 import { runCommandAs } from '@/dev/backend/test-user';
-import { getCacheKey, getUnsentKey } from '@/lib/storage/storage-keys';
-import { listKeys } from '@/lib/storage/versioned-storage';
 import { listMessageBodies, submitMessage } from '@/tests/support/chat-actions';
+import { corruptCache, listUnsentKeys } from '@/tests/support/device-storage';
 import { killApp, renderApp } from '@/tests/support/render-app';
 import { pressButton, setOnline } from '@/tests/support/screen-actions';
 import { setSupervisionStatus } from '@/tests/support/supervision-status';
@@ -57,8 +56,7 @@ it('sends in order from another screen after a restart with an unreadable cache'
   await submitMessage('First');
   await submitMessage('Second');
   await killApp();
-  const cacheKeys = await listKeys(getCacheKey(fixture.student.uid));
-  await AsyncStorage.multiSet(cacheKeys.map((key) => [key, '{"formatVers']));
+  await corruptCache(fixture.student);
 
   await renderApp({ user: fixture.student });
 
@@ -109,5 +107,5 @@ it('deletes a failed message from the phone', async () => {
   await pressButton('Delete');
 
   await screen.findByText('No messages');
-  expect(await listKeys(getUnsentKey(fixture.student.uid))).toEqual([]);
+  expect(await listUnsentKeys(fixture.student)).toEqual([]);
 });

@@ -6,9 +6,8 @@ import { createDraftFixture } from '@/dev/backend/chapter-fixture';
 import { createMessage } from '@/dev/backend/message-fixture';
 import { createSupervisionFixture } from '@/dev/backend/supervision-fixture';
 import * as textSegments from '@/lib/chat/text-segments';
-import { getUnsentKey } from '@/lib/storage/storage-keys';
-import { listKeys } from '@/lib/storage/versioned-storage';
 import { listMessageBodies, submitMessage } from '@/tests/support/chat-actions';
+import { listUnsentKeys } from '@/tests/support/device-storage';
 import { killApp, renderApp } from '@/tests/support/render-app';
 import { fillField, pressButton, pressControl } from '@/tests/support/screen-actions';
 import { setSupervisionStatus } from '@/tests/support/supervision-status';
@@ -44,7 +43,7 @@ it('leaves no unsent entry after a message is sent', async () => {
   await submitMessage('🙏'.repeat(1000));
 
   await screen.findByText('Sent');
-  expect(await listKeys(getUnsentKey(student.uid))).toEqual([]);
+  expect(await listUnsentKeys(student)).toEqual([]);
 });
 
 it('refuses text over the limit at the field', async () => {

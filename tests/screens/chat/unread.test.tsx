@@ -1,5 +1,5 @@
 import { focusManager } from '@tanstack/react-query';
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { createMessage, createMessages } from '@/dev/backend/message-fixture';
 import {
@@ -10,7 +10,13 @@ import {
 import * as commands from '@/lib/commands/send-command';
 import { getRecord } from '@/tests/support/records';
 import { renderApp } from '@/tests/support/render-app';
-import { fillField, pressButton, pressControl, setOnline } from '@/tests/support/screen-actions';
+import {
+  doublePressButton,
+  fillField,
+  pressButton,
+  pressControl,
+  setOnline,
+} from '@/tests/support/screen-actions';
 import { setSupervisionStatus } from '@/tests/support/supervision-status';
 
 const sendCommand = jest.spyOn(commands, 'sendCommand');
@@ -113,12 +119,8 @@ it("leads a student to the second supervisor's unread message", async () => {
 
 it('opens a thread once on a double tap', async () => {
   await renderApp({ user: fixture.lecturer, url: '/chat' });
-  const threadCard = await screen.findByRole('button', { name: 'Ayu Lestari' });
 
-  await act(async () => {
-    fireEvent.press(threadCard);
-    fireEvent.press(threadCard);
-  });
+  await doublePressButton('Ayu Lestari');
   await pressButton('Back');
 
   expect(await screen.findByRole('heading', { name: 'Chats' })).toBeOnTheScreen();

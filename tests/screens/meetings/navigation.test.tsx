@@ -1,11 +1,11 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { createDoneMeeting, createRequestedMeeting } from '@/dev/backend/meeting-fixture';
 import { createSupervisionFixture } from '@/dev/backend/supervision-fixture';
 import * as queryListener from '@/lib/cache/query-listener';
 import { getMeetingUrl } from '@/tests/support/meeting-data';
 import { renderApp } from '@/tests/support/render-app';
-import { pressButton } from '@/tests/support/screen-actions';
+import { doublePressButton, pressButton } from '@/tests/support/screen-actions';
 
 const { addQueryListener } = queryListener;
 let listenerSpy;
@@ -60,12 +60,8 @@ it('loads a meeting on a retry after its listener has failed', async () => {
 it('opens one booking form for a double tap', async () => {
   const { student } = await createSupervisionFixture();
   await renderApp({ user: student, url: '/meetings' });
-  const bookButton = await screen.findByRole('button', { name: 'Book a meeting' });
 
-  await act(async () => {
-    fireEvent.press(bookButton);
-    fireEvent.press(bookButton);
-  });
+  await doublePressButton('Book a meeting');
 
   expect(await screen.findAllByText('Send request', { includeHiddenElements: true })).toHaveLength(
     1,

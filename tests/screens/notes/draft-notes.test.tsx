@@ -7,7 +7,8 @@ import {
   uploadDraft,
 } from '@/dev/backend/chapter-fixture';
 import { runCommandAs } from '@/dev/backend/test-user';
-import { listUnsentKeys, renderDraft } from '@/tests/support/chapter-screens';
+import { renderDraft } from '@/tests/support/chapter-screens';
+import { listUnsentKeys } from '@/tests/support/device-storage';
 import { listRecords } from '@/tests/support/records';
 import { killApp } from '@/tests/support/render-app';
 import { dropNextResponse } from '@/tests/support/request-faults';

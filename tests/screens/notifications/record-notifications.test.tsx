@@ -4,6 +4,7 @@ import { completeChapter, createChapter } from '@/dev/backend/chapter-fixture';
 import { createRequestedMeeting } from '@/dev/backend/meeting-fixture';
 import { createSupervisionFixture } from '@/dev/backend/supervision-fixture';
 import { countUnreadNotifications } from '@/tests/support/notification-fixture';
+import { listRecords } from '@/tests/support/records';
 import { renderApp } from '@/tests/support/render-app';
 import { pressButton } from '@/tests/support/screen-actions';
 
@@ -15,7 +16,12 @@ it("marks only the opened chapter's notifications read", async () => {
 
   await pressButton(/Introduction/);
 
-  await waitFor(async () => expect(await countUnreadNotifications(fixture.student)).toBe(1));
+  const filter = { userId: fixture.student.uid, read: false };
+  await waitFor(async () =>
+    expect(await listRecords('notifications', filter)).toMatchObject([
+      { title: 'Conclusion completed' },
+    ]),
+  );
 });
 
 it("marks a request's notification read when it is approved from the list", async () => {

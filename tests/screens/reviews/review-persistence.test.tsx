@@ -2,7 +2,8 @@ import { screen } from '@testing-library/react-native';
 import { disableNetwork } from 'firebase/firestore';
 
 import { createDraftFixture, uploadDraft } from '@/dev/backend/chapter-fixture';
-import { listUnsentKeys, renderChapter } from '@/tests/support/chapter-screens';
+import { renderChapter } from '@/tests/support/chapter-screens';
+import { listUnsentKeys } from '@/tests/support/device-storage';
 import { listRecords } from '@/tests/support/records';
 import { killApp, renderApp } from '@/tests/support/render-app';
 import { dropNextResponse } from '@/tests/support/request-faults';

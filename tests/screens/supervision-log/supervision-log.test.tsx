@@ -1,10 +1,10 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { createDoneMeeting } from '@/dev/backend/meeting-fixture';
 import { createSupervisionFixture } from '@/dev/backend/supervision-fixture';
 import { runCommandAs } from '@/dev/backend/test-user';
 import { DAY_MS } from '@/domain/time';
+import { dumpStorage } from '@/tests/support/device-storage';
 import { killApp, renderApp } from '@/tests/support/render-app';
 import { failNextRequest } from '@/tests/support/request-faults';
 import { fillField, pickDateTime, pressButton, setOnline } from '@/tests/support/screen-actions';
@@ -29,15 +29,16 @@ async function openLog(fixture, role, { isOnline } = {}) {
   return services;
 }
 
-async function readStorageText() {
-  return JSON.stringify(await AsyncStorage.multiGet(await AsyncStorage.getAllKeys()));
-}
-
-it('does not count an unsigned meeting, and offers a student no way to sign', async () => {
+it('does not count an unsigned meeting', async () => {
   await openLog(await createLogFixture(), 'student');
 
   expect(screen.getByText('1 of 8')).toBeOnTheScreen();
   expect(screen.getByText('Not signed yet')).toBeOnTheScreen();
+});
+
+it('offers a student no way to sign', async () => {
+  await openLog(await createLogFixture(), 'student');
+
   expect(screen.queryByRole('button', { name: /^(Sign|Add|Change)/ })).not.toBeOnTheScreen();
 });
 
@@ -91,8 +92,8 @@ it("loads no other student's entries for a student's Dashboard", async () => {
 
   await renderApp({ user: lecturer, url: `/supervisions/${supervisionId}` });
 
-  await waitFor(async () => expect(await readStorageText()).toContain('Related work'));
-  expect(await readStorageText()).not.toContain('Survey design');
+  await waitFor(async () => expect(await dumpStorage()).toContain('Related work'));
+  expect(await dumpStorage()).not.toContain('Survey design');
 });
 
 it('shows the year of a picked date outside the current year', async () => {

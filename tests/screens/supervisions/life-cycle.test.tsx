@@ -5,16 +5,10 @@ import { runCommandAs } from '@/dev/backend/test-user';
 import { selectMenuItem } from '@/tests/support/menu-actions';
 import { renderApp } from '@/tests/support/render-app';
 import { pressButton, pressControl } from '@/tests/support/screen-actions';
-import { setSupervisionStatus } from '@/tests/support/supervision-status';
+import { createArchivedFixture } from '@/tests/support/supervision-status';
 
 function openReviewMode({ lecturer, supervisionId }) {
   return renderApp({ user: lecturer, url: `/supervisions/${supervisionId}` });
-}
-
-async function createArchivedFixture(options) {
-  const fixture = await createSupervisionFixture(options);
-  await setSupervisionStatus(fixture, 'archived');
-  return fixture;
 }
 
 describe('the student', () => {
@@ -63,7 +57,7 @@ describe('the lecturer', () => {
     expect(screen.queryByText(/read-only/)).not.toBeOnTheScreen();
   });
 
-  it('is told when the student has linked with them again', async () => {
+  it('sees a reactivation error when the student has linked with them again', async () => {
     const fixture = await createArchivedFixture();
     await createSupervisionFixture(fixture);
     await openReviewMode(fixture);
@@ -73,7 +67,7 @@ describe('the lecturer', () => {
     expect(await screen.findByText(/active supervision with Ayu Lestari/)).toBeOnTheScreen();
   });
 
-  it('is told when the student has two other supervisors', async () => {
+  it('sees a reactivation error when the student has two other supervisors', async () => {
     const fixture = await createArchivedFixture();
     await createSupervisionFixture({ student: fixture.student });
     await createSupervisionFixture({ student: fixture.student });

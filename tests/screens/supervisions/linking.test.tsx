@@ -6,16 +6,11 @@ import {
   createStudent,
   createSupervisionFixture,
 } from '@/dev/backend/supervision-fixture';
-import { runCommandAs } from '@/dev/backend/test-user';
+import { createInviteCode } from '@/tests/support/invite-code';
 import { listRecords } from '@/tests/support/records';
 import { renderApp } from '@/tests/support/render-app';
 import { failNextRequest } from '@/tests/support/request-faults';
 import { fillField, pressButton, pressControl } from '@/tests/support/screen-actions';
-
-async function createInviteCode(lecturer) {
-  const { code } = await runCommandAs(lecturer, 'createInviteCode', {});
-  return code;
-}
 
 describe('the first supervisor', () => {
   it('accepts a spaced lower-case code and a title with line breaks', async () => {
