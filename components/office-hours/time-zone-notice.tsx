@@ -13,7 +13,9 @@ export function TimeZoneNotice({ schedule }: { schedule: WeeklySchedule }): Reac
   const { t } = useTranslation();
   const { timeZone } = useCurrentUser();
   const saveOfficeHours = useCommand('saveOfficeHours');
-  const update = useAction(() => saveOfficeHours({ timeZone, windows: schedule.windows }));
+  const update = useAction(() =>
+    saveOfficeHours({ timeZone, windows: schedule.windows, expectedUpdatedAt: schedule.updatedAt }),
+  );
 
   return (
     schedule.timeZone !== timeZone && (

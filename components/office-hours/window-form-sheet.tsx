@@ -49,7 +49,11 @@ export function WindowFormSheet({ schedule, editedWindow }: WindowFormSheetProps
   const otherWindows = schedule.windows.filter((window) => getWindowKey(window) !== editedKey);
 
   async function saveWindows(windows: OfficeHoursWindow[]): Promise<void> {
-    await saveOfficeHours({ timeZone: schedule.timeZone, windows });
+    await saveOfficeHours({
+      timeZone: schedule.timeZone,
+      windows,
+      expectedUpdatedAt: schedule.updatedAt,
+    });
     signalSuccess();
     closeSheet();
   }

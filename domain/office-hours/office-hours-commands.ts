@@ -11,7 +11,12 @@ const slotSchema = z
 
 export const officeHoursCommands = {
   saveOfficeHours: {
-    input: z.object({ timeZone: profileSchema.shape.timeZone, windows: officeHoursWindowsSchema }),
+    input: z.object({
+      timeZone: profileSchema.shape.timeZone,
+      windows: officeHoursWindowsSchema,
+      /** The `updatedAt` of the record that `windows` replaces, or 0 if there is none. */
+      expectedUpdatedAt: timestampSchema.nullish(),
+    }),
   },
   listAvailableSlots: {
     input: z.object({

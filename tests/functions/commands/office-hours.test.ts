@@ -36,6 +36,15 @@ describe('saveOfficeHours', () => {
     expect(await listSlots()).toEqual([]);
   });
 
+  it('rejects an expectedUpdatedAt that predates the stored record', async () => {
+    const { updatedAt } = await getRecord('officeHours', fixture.lecturer.uid);
+    const input = { ...officeHours, expectedUpdatedAt: updatedAt - 1 };
+
+    const command = runCommandAs(fixture.lecturer, 'saveOfficeHours', input);
+
+    await expect(command).rejects.toMatchObject({ reason: 'version_conflict' });
+  });
+
   it('rejects a student', async () => {
     const command = runCommandAs(fixture.student, 'saveOfficeHours', officeHours);
 

@@ -5,6 +5,7 @@ import { pickFieldTime, submitSheet } from '@/tests/support/meeting-actions';
 import { getJakartaTimestamp, saveOfficeHours } from '@/tests/support/meeting-data';
 import { getRecord } from '@/tests/support/records';
 import { renderApp } from '@/tests/support/render-app';
+import { pauseRequests } from '@/tests/support/request-faults';
 import { fillField, pressButton, pressControl, setOnline } from '@/tests/support/screen-actions';
 
 async function openOfficeHours(windows, timeZone) {
@@ -52,6 +53,23 @@ it('refuses a window that overlaps another', async () => {
   await pressButton('Save');
 
   expect(await screen.findByText('These hours overlap others on the same day.')).toBeOnTheScreen();
+});
+
+it('keeps a window that another phone adds during a save', async () => {
+  const { lecturer } = await openOfficeHours([{ weekday: 1 }]);
+  await pressButton('Add hours');
+  await pressControl('radio', 'Friday');
+  const resumeRequests = pauseRequests();
+  await pressButton('Save');
+  await screen.findByRole('button', { name: 'Save', busy: true });
+
+  await saveOfficeHours(lecturer, [{ weekday: 1 }, { weekday: 3 }]);
+  resumeRequests();
+  await screen.findByText(/^This changed while you were looking at it/);
+  await submitSheet('Save');
+
+  const { windows } = await getRecord('officeHours', lecturer.uid);
+  expect(windows.map(({ weekday }) => weekday)).toEqual([1, 3, 5]);
 });
 
 it('deletes a window', async () => {
