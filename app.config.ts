@@ -51,7 +51,10 @@ const config: ExpoConfig = {
   plugins: [
     'expo-router',
     'expo-font',
-    ['expo-localization', { supportedLocales: { ios: ['en', 'id'] } }],
+    [
+      'expo-localization',
+      { supportedLocales: { ios: ['en', 'id'] }, allowDynamicLocaleChangesAndroid: true },
+    ],
     [
       'expo-splash-screen',
       {

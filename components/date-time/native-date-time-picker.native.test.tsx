@@ -66,7 +66,10 @@ function cancelDialog() {
   }
 }
 
-beforeEach(() => jest.clearAllMocks());
+beforeEach(() => {
+  jest.clearAllMocks();
+  jest.spyOn(Date, 'now').mockReturnValue(Date.parse('2027-01-12T15:00'));
+});
 
 it.each([
   ['date', '2027-02-28T10:30'],
@@ -88,15 +91,16 @@ it('confirms nothing when the dialog is cancelled', async () => {
   expect(onConfirm).not.toHaveBeenCalled();
 });
 
-it('allows the whole of the first and the last day', async () => {
-  const limit = Date.parse('2027-01-12T15:00');
+it('allows the whole of the first day', async () => {
+  await renderPicker({ minimumDate: Date.parse('2027-01-12T15:00') });
 
-  await renderPicker({ minimumDate: limit, maximumDate: limit });
+  expect(getNativeProps().minimumDate).toEqual(new Date('2027-01-12T00:00'));
+});
 
-  expect(getNativeProps()).toMatchObject({
-    minimumDate: new Date('2027-01-12T00:00'),
-    maximumDate: new Date('2027-01-12T23:59:59.999'),
-  });
+it("opens a time from an earlier day on today's date", async () => {
+  await renderPicker({ mode: 'time', value: Date.parse('2001-01-01T09:30') });
+
+  expect(getNativeProps().value).toEqual(new Date('2027-01-12T09:30'));
 });
 
 it.each([
@@ -119,7 +123,30 @@ if (isIos) {
 
     expect(getNativeProps()).toMatchObject({ display, locale: 'id_ID', themeVariant: 'dark' });
   });
+
+  it('passes no maximumDate to the recycled native view', async () => {
+    await renderPicker({ maximumDate: Date.now() });
+
+    expect(getNativeProps()).not.toHaveProperty('maximumDate');
+  });
+
+  it.each([
+    ['2027-01-12T23:30', 1],
+    ['2027-01-13T10:30', 0],
+  ])('with a maximumDate on 12 January, confirms %s %i times', async (selection, expectedCount) => {
+    const { onConfirm } = await renderPicker({ maximumDate: Date.now() });
+
+    confirmSelection(new Date(selection));
+
+    expect(onConfirm).toHaveBeenCalledTimes(expectedCount);
+  });
 } else {
+  it('allows the whole of the last day', async () => {
+    await renderPicker({ maximumDate: Date.now() });
+
+    expect(getNativeProps().maximumDate).toEqual(new Date('2027-01-12T23:59:59.999'));
+  });
+
   it("opens a 24-hour dialog with buttons in the app's language", async () => {
     await renderPicker({ mode: 'time' });
 

@@ -17,7 +17,9 @@ function createDialogOptions(props: DateTimePickerProps): NativeDialogProps['opt
   const { mode, value } = props;
 
   if (mode === 'time') {
-    return { mode, value: new Date(value) };
+    // A recycled iOS picker applies the previous minimumDate, which is today, to its first value.
+    const time = new Date(value);
+    return { mode, value: set(Date.now(), { hours: time.getHours(), minutes: time.getMinutes() }) };
   }
 
   // The limits are whole days, so that the time of `value` excludes neither the first nor the last.

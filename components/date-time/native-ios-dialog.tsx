@@ -18,7 +18,7 @@ const PICKER_LOCALES: Record<Locale, string> = { en: 'en_GB', id: 'id_ID' };
 
 export function NativeIosDialog({
   title,
-  options,
+  options: { maximumDate, ...options },
   onConfirm,
   onDismiss,
 }: NativeDialogProps): ReactNode {
@@ -27,6 +27,9 @@ export function NativeIosDialog({
   const locale = useLocale();
   const insets = useSafeAreaInsets();
   const [selectedDate, setSelectedDate] = useState(options.value);
+
+  // iOS recycles the native picker, and sets a maximumDate that its next use omits to 1970.
+  const isAfterMaximum = maximumDate !== undefined && selectedDate > maximumDate;
 
   const paddingBottom = insets.bottom + SPACING.lg;
 
@@ -54,7 +57,12 @@ export function NativeIosDialog({
           />
           <Row style={styles.inset}>
             <Button fill variant="outlined" label={t('common.cancel')} onPress={onDismiss} />
-            <Button fill label={t('common.done')} onPress={() => onConfirm(selectedDate)} />
+            <Button
+              fill
+              label={t('common.done')}
+              disabled={isAfterMaximum}
+              onPress={() => onConfirm(selectedDate)}
+            />
           </Row>
         </Column>
       </View>
