@@ -30,10 +30,11 @@ export function useNotificationToasts(onToastPress: PushHandler): void {
   function handleDelivery(message: PushMessage, channel: DeliveryChannel): void {
     const { userId, refType, refId } = message.data;
     const isVisibleThread = refType === 'thread' && refId === visibleThreadId;
-    const isVisibleRecord = isVisibleThread || getRecordRoute(message.data) === pathname;
+    const isOnScreen =
+      isVisibleThread || pathname === getRecordRoute(message.data) || pathname === '/notifications';
     const isFirstDelivery = deduplicator.recordDelivery(message, channel);
 
-    if (isFirstDelivery && userId === uid && !isVisibleRecord) {
+    if (isFirstDelivery && userId === uid && !isOnScreen) {
       showToast({
         variant: 'info',
         title: message.title,

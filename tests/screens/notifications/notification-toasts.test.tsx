@@ -48,6 +48,17 @@ it('announces a new notification but not the backlog, with push permission denie
   expect(listToastMessages()).toEqual(['Introduction completed']);
 });
 
+it('shows no toast above the list of notifications', async () => {
+  const fixture = await launchOnChatTab();
+  await pressControl('tab', 'Home');
+  await pressControl('button', 'Notifications, 2 new');
+
+  await completeChapter(await createChapter(fixture, { title: 'Introduction' }));
+
+  await screen.findByRole('button', { name: /^Unread · Introduction completed/ });
+  expect(listToastMessages()).toEqual([]);
+});
+
 it('announces nothing that arrives in the background', async () => {
   const fixture = await launchOnChatTab();
   await pressControl('tab', 'Home');
