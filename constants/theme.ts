@@ -9,6 +9,7 @@ const LIGHT_PALETTE = {
   surfaceTinted: '#e2ece0',
   divider: '#d2ddd0',
   inputBorder: '#79877c',
+  floatingBorder: '#d2ddd0',
   foreground: '#26332a',
   foregroundMuted: '#556359',
   primary: '#46664f',
@@ -36,6 +37,8 @@ const DARK_PALETTE: Palette = {
   surfaceTinted: '#29382c',
   divider: '#354539',
   inputBorder: '#728577',
+  // A shadow does not separate a menu or a toast from a dark surface.
+  floatingBorder: '#728577',
   foreground: '#edf3ed',
   foregroundMuted: '#a7b5a9',
   primary: '#93b89a',

@@ -44,6 +44,7 @@ export function HistoryList({ supervision, filter }: HistoryListProps): ReactNod
     <RecordList
       data={buildHistoryItems(state.data)}
       pagination={pagination}
+      ItemSeparatorComponent={null}
       renderItem={({ item: { event, isFirstInDay, isLastInDay } }) => (
         <HistoryRow
           event={event}

@@ -70,11 +70,11 @@ export const HistoryRow = memo(function HistoryRow({
 
 const styles = StyleSheet.create({
   heading: { paddingTop: SPACING.sm, paddingBottom: SPACING.md },
-  content: { paddingBottom: SPACING.lg },
+  content: { paddingBottom: SPACING.xxl },
   connector: {
     flex: 1,
     width: SPACING.xxs,
-    marginVertical: SPACING.xxs,
+    marginVertical: SPACING.xs,
     borderRadius: RADII.round,
   },
 });

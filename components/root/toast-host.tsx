@@ -10,6 +10,7 @@ import type { IconName } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { IconTile } from '@/components/ui/tile';
 import { BOX_SHADOWS, SIZES, SPACING } from '@/constants/theme';
+import { useTheme } from '@/contexts/theme-context';
 import type { ToastVariant } from '@/lib/feedback';
 
 /** Keeps a header's Back and a sheet's Close uncovered. */
@@ -21,13 +22,19 @@ interface ToastCardProps extends ToastConfigParams<unknown> {
 }
 
 function ToastCard({ variant, icon, isVisible, text1, text2, onPress }: ToastCardProps): ReactNode {
+  const { colors } = useTheme();
+
   // A hidden toast stays mounted above the window, where a screen reader would find it.
   if (!isVisible) {
     return null;
   }
 
   return (
-    <Card padding="md" style={styles.toast} onPress={onPress}>
+    <Card
+      padding="md"
+      style={[styles.toast, { borderColor: colors.floatingBorder }]}
+      onPress={onPress}
+    >
       <Row>
         <IconTile icon={icon} variant={variant} size="sm" isRound />
         <Column fill>

@@ -35,7 +35,7 @@ function CreateLogEntryButton({ meeting, supervision }: LogEntryControlProps): R
 
   return (
     <Button
-      icon="pencil"
+      icon="create-outline"
       label={t('supervisionLog.sign')}
       accessibleLabel={t('supervisionLog.signMeeting', {
         studentName: supervision.studentName,

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/button';
 import { Text } from '@/components/ui/text';
+import { SPACING } from '@/constants/theme';
 import type { Supervision } from '@/domain/supervisions/supervision';
 import { useSetSupervisionStatus } from '@/hooks/supervisions/use-set-supervision-status';
 
@@ -13,7 +14,7 @@ export function ReactivateControl({ supervision }: { supervision: Supervision })
 
   if (supervision.deletedMemberIds.includes(supervision.studentId)) {
     return (
-      <Text color="neutral">
+      <Text color="neutral" style={{ paddingBottom: SPACING.sm }}>
         {t('supervisions.reactivation.accountDeleted', { name: supervision.studentName })}
       </Text>
     );

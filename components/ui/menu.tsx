@@ -68,7 +68,7 @@ export function Menu({ isOpen, items, anchor, onClose }: MenuProps): ReactNode {
         style={[
           styles.menu,
           anchor,
-          { backgroundColor: colors.surface, borderColor: colors.divider },
+          { backgroundColor: colors.surface, borderColor: colors.floatingBorder },
         ]}
       >
         {items.map((item) => (

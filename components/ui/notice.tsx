@@ -21,7 +21,14 @@ export function Notice({ variant, icon, title, message, children }: NoticeProps)
   const textColor = variant === 'neutral' ? 'foreground' : variant;
 
   return (
-    <Row style={[styles.notice, { backgroundColor: colors[`${variant}Container`] }]}>
+    <Row
+      align={children ? 'flex-start' : 'center'}
+      style={[
+        styles.notice,
+        Boolean(children) && styles.withControls,
+        { backgroundColor: colors[`${variant}Container`] },
+      ]}
+    >
       <Icon name={icon} size={title ? 'lg' : 'md'} color={variant} />
       <Column fill align="flex-start">
         {title !== undefined && (
@@ -49,4 +56,6 @@ export function ErrorNotice({ message }: { message: string | null }): ReactNode 
 
 const styles = StyleSheet.create({
   notice: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md, borderRadius: RADII.card },
+  // A control's touch target already pads the lower edge.
+  withControls: { paddingBottom: SPACING.xs },
 });

@@ -7,7 +7,7 @@ export const history: IndonesianTranslations<typeof english> = {
   systemActor: 'Otomatis',
   excerpt: '“{{excerpt}}”',
   due: 'Tenggat {{revisionDeadline, date}}',
-  filters: { all: 'Semua', meeting: 'Pertemuan', draft: 'Draf', note: 'Catatan', status: 'Status' },
+  filters: { all: 'Semua', meeting: 'Jadwal', draft: 'Draf', note: 'Catatan', status: 'Status' },
   emptyTitle: 'Belum ada aktivitas',
   emptyMessages: {
     all: 'Semua aktivitas dalam bimbingan ini akan tercatat di sini.',

@@ -64,9 +64,9 @@ export const reviews: IndonesianTranslations<typeof english> = {
   deadline: 'Tenggat',
   deadlineOptions: {
     threeDays: '3 hari',
-    oneWeek: '1 minggu',
-    twoWeeks: '2 minggu',
-    custom: 'Pilih tanggal',
+    oneWeek: '7 hari',
+    twoWeeks: '14 hari',
+    custom: 'Lain',
   },
 
   savedOnPhone: 'Tersimpan di ponsel ini, belum dikirim',
