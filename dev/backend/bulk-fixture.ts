@@ -57,7 +57,7 @@ async function copyRecords<Name extends 'drafts' | 'notes' | 'activityEvents'>(
 }
 
 /** Creates six chapters: one completed, one that needs revision and one that awaits review. */
-async function createChapters(fixture: SupervisionFixture, now: number): Promise<void> {
+async function createSampleChapters(fixture: SupervisionFixture, now: number): Promise<void> {
   const { student, supervisionId } = fixture;
 
   await completeChapter(await createChapter(fixture, { title: 'Introduction', now }), { now });
@@ -82,7 +82,7 @@ export async function populateSupervision(
   const { student, lecturer, supervisionId } = fixture;
   const now = Date.now() - DAY_MS;
 
-  await createChapters(fixture, now);
+  await createSampleChapters(fixture, now);
   await copyRecords('drafts', supervisionId, draftCount, (index) => ({ version: index }));
   await copyRecords('notes', supervisionId, noteCount, (index) => ({ createdAt: now + index }));
   await copyRecords('activityEvents', supervisionId, eventCount, (index) => ({

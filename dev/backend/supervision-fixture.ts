@@ -64,3 +64,13 @@ export async function createSupervisionFixture(
 
   return { student, lecturer, supervisionId };
 }
+
+/** Registers a student named `fullName`, and links the student to `lecturer`. */
+export async function linkStudent(
+  lecturer: TestUser,
+  fullName: string,
+  options?: SupervisionOptions,
+): Promise<SupervisionFixture> {
+  const student = await createStudent({ fullName });
+  return createSupervisionFixture({ ...options, student, lecturer });
+}

@@ -1,4 +1,8 @@
-import { createDoneMeeting, createRequestedMeeting } from '@/dev/backend/meeting-fixture';
+import {
+  approveMeeting,
+  createDoneMeeting,
+  createRequestedMeeting,
+} from '@/dev/backend/meeting-fixture';
 import type { SupervisionFixture } from '@/dev/backend/supervision-fixture';
 import { runCommandAs } from '@/dev/backend/test-user';
 import type { SampleStudent } from '@/dev/seed/sample-students';
@@ -53,19 +57,14 @@ export async function seedNextMeeting(
   if (nextMeeting) {
     const { dayOffset, hour, isApproved, ...fields } = nextMeeting;
     const requestedAt = getSeedTime(-1, hour);
-    const { id: meetingId, version: expectedVersion } = await createRequestedMeeting(supervision, {
+    const meeting = await createRequestedMeeting(supervision, {
       ...fields,
       startAt: getSeedTime(dayOffset, hour),
       now: requestedAt,
     });
 
     if (isApproved) {
-      await runCommandAs(
-        supervision.lecturer,
-        'approveMeeting',
-        { meetingId, expectedVersion },
-        { now: requestedAt + HOUR_MS },
-      );
+      await approveMeeting(supervision, meeting, { now: requestedAt + HOUR_MS });
     }
   }
 }

@@ -5,6 +5,7 @@ import { populateSupervision } from '@/dev/backend/bulk-fixture';
 import { createDoneMeeting } from '@/dev/backend/meeting-fixture';
 import { createLecturer, createSupervisionFixture } from '@/dev/backend/supervision-fixture';
 import { MINUTE_MS } from '@/domain/time';
+import { waitForText } from '@/tests/support/browser-actions';
 import { test } from '@/tests/support/browser-test';
 
 const STUDENT_COUNT = 25;
@@ -28,10 +29,6 @@ async function createSupervisions(lecturer) {
     supervisionIds.push(fixture.supervisionId);
   }
   return supervisionIds;
-}
-
-function waitForText(page, text) {
-  return page.getByText(text).filter({ visible: true }).first().waitFor();
 }
 
 async function openEveryScreen(page, supervisionId) {

@@ -7,6 +7,8 @@ import { getThreadQuery } from '@/lib/chat/chat-queries';
 import { getCacheKey } from '@/lib/storage/storage-keys';
 import { loadValue } from '@/lib/storage/versioned-storage';
 import { killApp, renderApp } from '@/tests/support/render-app';
+import { pressControl } from '@/tests/support/screen-actions';
+import { listSentCommandNames } from '@/tests/support/sent-commands';
 
 async function launchWithIdleTime() {
   requestIdleCallback.mockImplementation((callback) => callback());
@@ -27,7 +29,18 @@ it('keeps a preloaded tab hidden', async () => {
 it('leaves a preloaded message unread', async () => {
   await launchWithIdleTime();
 
-  expect(await screen.findByRole('tab', { name: 'Chat, 1 new' })).toBeOnTheScreen();
+  await screen.findByText('Bring the summary.', { includeHiddenElements: true });
+  await screen.findByRole('tab', { name: 'Chat, 1 new' });
+
+  expect(listSentCommandNames()).not.toContain('markMessagesRead');
+});
+
+it('marks a preloaded message read when its tab opens', async () => {
+  await launchWithIdleTime();
+
+  await pressControl('tab', 'Chat, 1 new');
+
+  await waitFor(() => expect(listSentCommandNames()).toContain('markMessagesRead'));
 });
 
 it('shows a thread offline that was preloaded but never opened', async () => {

@@ -2,14 +2,11 @@ import { randomInt } from 'node:crypto';
 
 import { createAuthAccount } from '@/dev/backend/test-user';
 import { TEST_PASSWORD } from '@/dev/test-logins';
+import { pressButton } from '@/tests/support/browser-actions';
 import { captureScreen, test } from '@/tests/support/browser-test';
 
 function createEmail() {
   return `ayu${randomInt(1_000_000)}@kampus.example`;
-}
-
-function clickButton(page, name) {
-  return page.getByRole('button', { name, exact: true }).click();
 }
 
 function fillField(page, label, text) {
@@ -27,26 +24,26 @@ test('sign in and password reset', async ({ openApp, t }) => {
   await captureScreen(page, 'auth-sign-in');
 
   await fillCredentials(page, t, createEmail());
-  await clickButton(page, t('auth.signIn'));
+  await pressButton(page, t('auth.signIn'));
   await page.getByText(t('errors.wrongPassword')).waitFor();
   await captureScreen(page, 'auth-sign-in-error');
 
-  await clickButton(page, t('auth.forgotPassword'));
+  await pressButton(page, t('auth.forgotPassword'));
   await page.getByText(t('auth.resetMessage')).waitFor();
   await captureScreen(page, 'auth-forgot-password');
 
-  await clickButton(page, t('auth.sendResetLink'));
+  await pressButton(page, t('auth.sendResetLink'));
   await page.getByText(t('auth.resetSentTitle')).waitFor();
   await captureScreen(page, 'auth-forgot-password-sent');
 });
 
 test('register', async ({ openApp, t }) => {
   const page = await openApp(null, '/');
-  await clickButton(page, t('auth.registerTitle'));
+  await pressButton(page, t('auth.registerTitle'));
   await page.getByText(t('auth.registerMessage')).waitFor();
   await captureScreen(page, 'auth-register');
 
-  await clickButton(page, t('auth.createAccount'));
+  await pressButton(page, t('auth.createAccount'));
   await page.getByText(t('validation.chooseOne')).waitFor();
   await captureScreen(page, 'auth-register-invalid');
 
@@ -55,11 +52,11 @@ test('register', async ({ openApp, t }) => {
   await fillField(page, t('auth.fullName'), 'Dr. Ayu Pratiwi, M.T.');
   await fillField(page, t('auth.idNumbers.lecturer'), '19850312 201012 2 001');
   await fillCredentials(page, t, createEmail());
-  await clickButton(page, t('auth.createAccount'));
+  await pressButton(page, t('auth.createAccount'));
   await page.getByRole('button', { name: t('auth.signOut') }).scrollIntoViewIfNeeded();
   await captureScreen(page, 'auth-register-error');
 
-  await clickButton(page, t('auth.createAccount'));
+  await pressButton(page, t('auth.createAccount'));
   await page.getByRole('tab', { name: t('tabs.settings') }).waitFor();
 });
 
@@ -69,7 +66,7 @@ test('finish registration', async ({ openApp, t }) => {
   await page.route('**/google.firestore.v1.Firestore/**', (route) => route.abort());
 
   await fillCredentials(page, t, email);
-  await clickButton(page, t('auth.signIn'));
+  await pressButton(page, t('auth.signIn'));
   await page.getByText(t('auth.profileOfflineTitle')).waitFor();
   await captureScreen(page, 'auth-profile-offline');
 

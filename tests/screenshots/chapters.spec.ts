@@ -8,6 +8,7 @@ import {
 import { createSupervisionFixture } from '@/dev/backend/supervision-fixture';
 import { runCommandAs } from '@/dev/backend/test-user';
 import { DAY_MS } from '@/domain/time';
+import { waitForText } from '@/tests/support/browser-actions';
 import { captureScreen, test } from '@/tests/support/browser-test';
 import { setSupervisionStatus } from '@/tests/support/supervision-status';
 
@@ -60,14 +61,14 @@ async function createThesisFixture() {
   return supervision;
 }
 
-function getButton(page, name) {
+function getLastButton(page, name) {
   return page.getByRole('button', { name }).last();
 }
 
 /** Clicks `buttonName`, and captures the screen once it shows `expectedText`. */
 async function captureAfterClick(page, buttonName, expectedText, screenName) {
-  await getButton(page, buttonName).click();
-  await page.getByText(expectedText).filter({ visible: true }).last().waitFor();
+  await getLastButton(page, buttonName).click();
+  await waitForText(page, expectedText);
   await captureScreen(page, screenName);
 }
 
@@ -79,7 +80,7 @@ test("student's chapters", async ({ openApp, t }) => {
   await captureScreen(page, 'chapters-list');
 
   await captureAfterClick(page, t('chapters.reorder'), t('chapters.saveOrder'), 'chapters-reorder');
-  await getButton(page, t('common.close')).click();
+  await getLastButton(page, t('common.close')).click();
 
   await captureAfterClick(page, LONG_TITLE, LONG_FILE_NAME, 'chapters-detail-overdue');
   await captureAfterClick(page, LONG_FILE_NAME, t('files.open'), 'drafts-viewer-long-name');
@@ -105,14 +106,14 @@ test("lecturer's chapters", async ({ openApp, t }) => {
   const page = await openApp(fixture.lecturer, url);
 
   await captureAfterClick(page, 'Research Method', 'Bab 3.docx', 'chapters-detail-lecturer');
-  await getButton(page, t('common.back')).click();
-  await getButton(page, 'Literature Review').click();
+  await getLastButton(page, t('common.back')).click();
+  await getLastButton(page, 'Literature Review').click();
   await captureAfterClick(page, 'Bab 2.pdf', t('files.open'), 'drafts-viewer-lecturer');
 
   await setSupervisionStatus(fixture, 'archived');
   await page.goto(url);
   await page.getByText(t('supervisions.readOnly.archived')).waitFor();
-  await getButton(page, 'Research Method').waitFor();
+  await getLastButton(page, 'Research Method').waitFor();
   await captureScreen(page, 'chapters-list-read-only');
 });
 
@@ -148,7 +149,7 @@ test('upload states', async ({ openApp, t }) => {
 
   await page.context().setOffline(true);
   await (await stalledRoute).abort();
-  await getButton(page, t('common.retry')).waitFor();
+  await getLastButton(page, t('common.retry')).waitFor();
   await captureScreen(page, 'drafts-upload-failed');
 
   await page.context().setOffline(false);

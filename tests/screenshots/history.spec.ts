@@ -12,6 +12,7 @@ import {
 import { createSupervisionFixture } from '@/dev/backend/supervision-fixture';
 import { runCommandAs } from '@/dev/backend/test-user';
 import { DAY_MS, HOUR_MS } from '@/domain/time';
+import { pressButton, waitForText } from '@/tests/support/browser-actions';
 import { captureScreen, test } from '@/tests/support/browser-test';
 
 async function createActivityFixture() {
@@ -71,7 +72,8 @@ test('notifications', async ({ openApp, t }) => {
 
   await markAllButton.click();
   await page.getByText(t('notifications.allRead')).waitFor();
+  await pressButton(page, t('common.back'));
   await completeChapter(draft);
-  await markAllButton.waitFor();
+  await waitForText(page, t('events.chapterCompleted', { chapterTitle: 'Research Method' }));
   await captureScreen(page, 'notifications-toast');
 });

@@ -12,6 +12,7 @@ import {
   createLecturer,
   createStudent,
   createSupervisionFixture,
+  linkStudent,
 } from '@/dev/backend/supervision-fixture';
 import { BROWSER_OPTIONS } from '@/dev/browser/browser-options';
 import { DAY_MS } from '@/domain/time';
@@ -36,11 +37,6 @@ async function createProgressFixture() {
   await createChapter(fixture, { title: 'Conclusion' });
   await createApprovedMeeting(fixture, { startAt: START_AT, agenda: 'Sampling and dataset split' });
   return fixture;
-}
-
-async function linkStudent(lecturer, fullName, options) {
-  const student = await createStudent({ fullName });
-  return createSupervisionFixture({ lecturer, student, ...options });
 }
 
 function clickButton(page, name) {

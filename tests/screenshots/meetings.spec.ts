@@ -7,6 +7,7 @@ import {
 } from '@/dev/backend/meeting-fixture';
 import { createStudent, createSupervisionFixture } from '@/dev/backend/supervision-fixture';
 import { runCommandAs } from '@/dev/backend/test-user';
+import { waitForText } from '@/tests/support/browser-actions';
 import { captureScreen, test } from '@/tests/support/browser-test';
 import { getJakartaTimestamp, getMeetingUrl, saveOfficeHours } from '@/tests/support/meeting-data';
 import { setSupervisionStatus } from '@/tests/support/supervision-status';
@@ -49,12 +50,12 @@ async function createMeetingsFixture() {
   return { ...fixture, approved };
 }
 
-function getButton(page, name) {
+function getFirstButton(page, name) {
   return page.getByRole('button', { name }).first();
 }
 
 async function captureAfterText(page, text, name) {
-  await page.getByText(text).filter({ visible: true }).first().waitFor();
+  await waitForText(page, text);
   await captureScreen(page, name);
 }
 
@@ -63,24 +64,24 @@ test("a lecturer's meetings", async ({ openApp, t }) => {
   const page = await openApp(lecturer, '/meetings');
   await captureAfterText(page, t('meetings.list.requests'), 'meetings-lecturer');
 
-  await getButton(page, t('meetings.calendar.deadlineCount', { count: 1 })).click();
+  await getFirstButton(page, t('meetings.calendar.deadlineCount', { count: 1 })).click();
   await captureAfterText(page, 'Research Method', 'meetings-month');
   await page.goBack();
 
-  await getButton(page, LONG_AGENDA).click();
+  await getFirstButton(page, LONG_AGENDA).click();
   await captureAfterText(page, t('meetings.form.agenda'), 'meetings-detail-request');
 
-  await getButton(page, t('meetings.actions.decline')).click();
+  await getFirstButton(page, t('meetings.actions.decline')).click();
   await captureAfterText(page, t('meetings.decline.label'), 'meetings-decline');
 
   await page.goto('/meetings');
   await page.getByRole('tab', { name: t('meetings.past') }).click();
   await captureAfterText(page, t('meetings.list.unsigned'), 'meetings-lecturer-past');
 
-  await getButton(page, 'Data augmentation').click();
+  await getFirstButton(page, 'Data augmentation').click();
   await captureAfterText(page, t('meetings.detail.noMinutes'), 'meetings-detail-done');
 
-  await getButton(page, t('meetings.detail.addMinutes')).click();
+  await getFirstButton(page, t('meetings.detail.addMinutes')).click();
   await captureAfterText(page, t('meetings.minutes.hint'), 'meetings-minutes');
 });
 
@@ -96,17 +97,17 @@ test("a student's meetings", async ({ openApp, t }) => {
     .getByRole('button', { name: t('meetings.actions.editToResend') })
     .last()
     .click();
-  await getButton(page.getByRole('dialog'), t('meetings.form.resend')).click();
+  await getFirstButton(page.getByRole('dialog'), t('meetings.form.resend')).click();
   await captureAfterText(page, t('meetings.form.checkStart'), 'meetings-edit-past-start');
 
   await page.goto(getMeetingUrl(fixture.approved));
   await captureAfterText(page, t('meetings.actions.join'), 'meetings-detail-approved');
 
-  await getButton(page, t('meetings.actions.edit')).click();
+  await getFirstButton(page, t('meetings.actions.edit')).click();
   await captureAfterText(page, t('meetings.form.reapprovalHint'), 'meetings-edit');
 
   await declineMeeting(fixture, fixture.approved);
-  await getButton(page.getByRole('dialog'), t('meetings.form.resend')).click();
+  await getFirstButton(page.getByRole('dialog'), t('meetings.form.resend')).click();
   await captureAfterText(page, t('errors.command.version_conflict'), 'meetings-edit-conflict');
 
   await setSupervisionStatus(fixture, 'archived');
@@ -121,21 +122,21 @@ test('booking', async ({ openApp, t }) => {
   const page = await openApp(fixture.student, '/meetings');
   await captureAfterText(page, t('meetings.list.noUpcomingTitle'), 'meetings-empty');
 
-  await getButton(page, t('meetings.book')).click();
+  await getFirstButton(page, t('meetings.book')).click();
   await page.getByRole('radio', { name: t('meetings.mode.virtual') }).click();
   await page.getByLabel(t('meetings.form.agenda')).fill('First results of the baseline model');
-  await getButton(page, t('meetings.form.send')).click();
+  await getFirstButton(page, t('meetings.form.send')).click();
   await page.getByRole('radio', { name: '09:20' }).first().waitFor();
   await captureAfterText(page, t('meetings.validation.videoLinkInvalid'), 'meetings-book');
 
   await createApprovedMeeting(fixture, { startAt: getJakartaTimestamp(1, '10:00') });
   await page.getByLabel(t('meetings.form.videoLink')).fill('https://meet.example/abc');
-  await getButton(page, t('meetings.form.send')).click();
+  await getFirstButton(page, t('meetings.form.send')).click();
   await captureAfterText(page, t('meetings.form.overlapTitle'), 'meetings-book-overlap');
 
   await page.getByRole('radio', { name: '09:20' }).first().click();
   await page.context().setOffline(true);
-  await getButton(page, t('meetings.form.send')).click();
+  await getFirstButton(page, t('meetings.form.send')).click();
   await captureAfterText(page, t('errors.offline'), 'meetings-book-offline');
 });
 
@@ -148,6 +149,6 @@ test('office hours', async ({ openApp, t }) => {
   await saveOfficeHours(lecturer, [virtualWindow, { weekday: 3, endMinute: 720 }], 'Asia/Makassar');
   await captureAfterText(page, 'Room B-204', 'office-hours');
 
-  await getButton(page, 'Room B-204').click();
+  await getFirstButton(page, 'Room B-204').click();
   await captureAfterText(page, t('officeHours.delete'), 'office-hours-edit');
 });

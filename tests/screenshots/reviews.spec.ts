@@ -6,6 +6,7 @@ import {
 } from '@/dev/backend/supervision-fixture';
 import { runCommandAs } from '@/dev/backend/test-user';
 import { DAY_MS } from '@/domain/time';
+import { pressButton } from '@/tests/support/browser-actions';
 import { captureScreen, test } from '@/tests/support/browser-test';
 import { setSupervisionStatus } from '@/tests/support/supervision-status';
 
@@ -41,10 +42,6 @@ async function createReviewedDraft(lecturer) {
     body: 'Is the BPS report enough?',
   });
   return draft;
-}
-
-function pressButton(page, name) {
-  return page.getByRole('button', { name, exact: true }).click();
 }
 
 function chooseOption(page, name) {

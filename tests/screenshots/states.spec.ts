@@ -1,3 +1,4 @@
+import { waitForText } from '@/tests/support/browser-actions';
 import {
   failCollectionQueries,
   readCacheEntries,
@@ -13,10 +14,6 @@ import {
   resolvePath,
   UNCACHED_SCREENS,
 } from '@/tests/support/screen-tables';
-
-function waitForText(page, text) {
-  return page.getByText(text).filter({ visible: true }).first().waitFor();
-}
 
 for (const role of ['student', 'lecturer']) {
   test(`${role} screens without cached data`, async ({ openApp, t }) => {

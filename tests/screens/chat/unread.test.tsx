@@ -7,7 +7,6 @@ import {
   createStudent,
   createSupervisionFixture,
 } from '@/dev/backend/supervision-fixture';
-import * as commands from '@/lib/commands/send-command';
 import { getRecord } from '@/tests/support/records';
 import { renderApp } from '@/tests/support/render-app';
 import {
@@ -17,14 +16,10 @@ import {
   pressControl,
   setOnline,
 } from '@/tests/support/screen-actions';
+import { listSentCommandNames } from '@/tests/support/sent-commands';
 import { setSupervisionStatus } from '@/tests/support/supervision-status';
 
-const sendCommand = jest.spyOn(commands, 'sendCommand');
 let fixture;
-
-function listSentCommandNames() {
-  return sendCommand.mock.calls.map(([, { commandName }]) => commandName);
-}
 
 async function openStudentThread() {
   const services = await renderApp({ user: fixture.student, url: '/chat' });
@@ -42,7 +37,6 @@ async function receiveUnreadMessage() {
 beforeEach(async () => {
   fixture = await createSupervisionFixture();
   focusManager.setFocused(true);
-  sendCommand.mockClear();
 });
 
 it('leaves a message unread while another tab is open', async () => {

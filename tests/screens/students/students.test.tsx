@@ -3,8 +3,8 @@ import { screen } from '@testing-library/react-native';
 import { createChapter, requestRevision, uploadDraft } from '@/dev/backend/chapter-fixture';
 import {
   createLecturer,
-  createStudent,
   createSupervisionFixture,
+  linkStudent,
 } from '@/dev/backend/supervision-fixture';
 import { DAY_MS } from '@/domain/time';
 import { getCollection } from '@/functions/src/database/collections';
@@ -12,11 +12,6 @@ import { getRecord } from '@/tests/support/records';
 import { renderApp } from '@/tests/support/render-app';
 import { fillField, pressButton, pressControl } from '@/tests/support/screen-actions';
 import { setSupervisionStatus } from '@/tests/support/supervision-status';
-
-async function linkStudent(lecturer, fullName, options) {
-  const student = await createStudent({ fullName });
-  return createSupervisionFixture({ lecturer, student, ...options });
-}
 
 it('filters students by words of the name and title', async () => {
   const lecturer = await createLecturer();
