@@ -7,14 +7,8 @@ import type { Connectivity, DeviceServices, PdfExporter } from '@/lib/services';
 const connectivity: Connectivity = {
   addListener(listener) {
     const controller = new AbortController();
-    const options = { signal: controller.signal };
-
-    for (const eventName of ['online', 'offline', 'pageshow']) {
-      window.addEventListener(eventName, () => listener(navigator.onLine), options);
-    }
-
-    // Closes Firestore's channel. The emulator would keep running the listeners of a closed page.
-    window.addEventListener('pagehide', () => listener(false), options);
+    window.addEventListener('online', () => listener(true), { signal: controller.signal });
+    window.addEventListener('offline', () => listener(false), { signal: controller.signal });
 
     listener(navigator.onLine);
     return () => controller.abort();

@@ -16,12 +16,6 @@ async function listSeriousViolations(page) {
     .flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.html}`));
 }
 
-/** Unloads the app first, which closes its listeners in the emulator. */
-async function closeApp(context) {
-  await Promise.all(context.pages().map((page) => page.goto('about:blank')));
-  await context.close();
-}
-
 export const test = baseTest.extend({
   /** Off by default, because text locators also match hidden tabs. */
   preloadsTabs: [false, { option: true }],
@@ -54,7 +48,7 @@ export const test = baseTest.extend({
       return page;
     });
 
-    await Promise.all(contexts.map(closeApp));
+    await Promise.all(contexts.map((context) => context.close()));
   },
 });
 
