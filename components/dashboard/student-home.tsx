@@ -13,7 +13,8 @@ import { FallbackScreen } from '@/components/ui/fallback-screen';
 import { Screen } from '@/components/ui/screen';
 import { ScrollContent } from '@/components/ui/scroll-content';
 import type { Supervision } from '@/domain/supervisions/supervision';
-import { useChapters } from '@/hooks/chapters/use-chapters';
+import { useActiveChapters, useChapters } from '@/hooks/chapters/use-chapters';
+import { useOpenMeetings } from '@/hooks/meetings/use-open-meetings';
 import { useSelectedSupervision } from '@/hooks/supervisions/use-supervisions';
 
 function StudentDashboard({ supervision }: { supervision: Supervision }): ReactNode {
@@ -40,6 +41,10 @@ function StudentDashboard({ supervision }: { supervision: Supervision }): ReactN
 
 export function StudentHome(): ReactNode {
   const { status, data: supervision } = useSelectedSupervision().state;
+
+  // After a sign-in, these load with the supervision and not one round trip later.
+  useActiveChapters();
+  useOpenMeetings();
 
   if (status !== 'ready') {
     return (
