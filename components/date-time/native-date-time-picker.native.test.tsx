@@ -140,6 +140,14 @@ if (isIos) {
 
     expect(onConfirm).toHaveBeenCalledTimes(expectedCount);
   });
+
+  it('names maximumDate when a later day is selected', async () => {
+    await renderPicker({ maximumDate: Date.now() });
+
+    confirmSelection(new Date('2027-01-13T10:30'));
+
+    expect(screen.getByText('Pilih 12 Jan 2027 atau tanggal sebelumnya.')).toBeOnTheScreen();
+  });
 } else {
   it('allows the whole of the last day', async () => {
     await renderPicker({ maximumDate: Date.now() });

@@ -7,6 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { NativeDialogProps } from '@/components/date-time/native-dialog-props';
 import { Button } from '@/components/ui/button';
 import { Column, Row } from '@/components/ui/flex';
+import { ErrorNotice } from '@/components/ui/notice';
 import { Text } from '@/components/ui/text';
 import { RADII, SPACING } from '@/constants/theme';
 import { useTheme } from '@/contexts/theme-context';
@@ -28,7 +29,8 @@ export function NativeIosDialog({
   const insets = useSafeAreaInsets();
   const [selectedDate, setSelectedDate] = useState(options.value);
 
-  // iOS recycles the native picker, and sets a maximumDate that its next use omits to 1970.
+  // maximumDate is checked here, not by the native view. iOS recycles that view, and its next use
+  // without a maximumDate would get a maximum of 1 January 1970.
   const isAfterMaximum = maximumDate !== undefined && selectedDate > maximumDate;
 
   const paddingBottom = insets.bottom + SPACING.lg;
@@ -55,6 +57,13 @@ export function NativeIosDialog({
             style={styles.picker}
             onChange={(event) => setSelectedDate(new Date(event.nativeEvent.timestamp))}
           />
+          {isAfterMaximum && (
+            <View style={styles.inset}>
+              <ErrorNotice
+                message={t('common.dateTooLate', { maximumDate: maximumDate.getTime() })}
+              />
+            </View>
+          )}
           <Row style={styles.inset}>
             <Button fill variant="outlined" label={t('common.cancel')} onPress={onDismiss} />
             <Button

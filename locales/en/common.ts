@@ -14,6 +14,7 @@ export const common = {
   today: 'Today',
   tomorrow: 'Tomorrow',
   yesterday: 'Yesterday',
+  dateTooLate: 'Choose {{maximumDate, dateYear}} or an earlier date.',
   showPassword: 'Show password',
   hidePassword: 'Hide password',
   labelWithNewCount: '{{label}}, {{newCount}} new',

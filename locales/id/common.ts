@@ -17,6 +17,7 @@ export const common: IndonesianTranslations<typeof english> = {
   today: 'Hari ini',
   tomorrow: 'Besok',
   yesterday: 'Kemarin',
+  dateTooLate: 'Pilih {{maximumDate, dateYear}} atau tanggal sebelumnya.',
   showPassword: 'Tampilkan kata sandi',
   hidePassword: 'Sembunyikan kata sandi',
   labelWithNewCount: '{{label}}, {{newCount}} baru',
