@@ -24,26 +24,26 @@ const ChatTabButton = memo(function ChatTabButton(props: TabButtonProps): ReactN
 export function RoleTabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
   const { role } = useCurrentUser();
 
-  function getSelection(routeName: string): TabSelection {
+  function getTabSelection(routeName: string): TabSelection {
     const isSelected = state.routes[state.index]?.name === routeName;
     return { routeName, isSelected, onSelect: navigation.navigate };
   }
 
   return role === 'student' ? (
     <TabBar bottomInset={insets.bottom}>
-      <TabButton {...getSelection('index')} name="home" />
-      <TabButton {...getSelection('chapters')} name="chapters" />
-      <TabButton {...getSelection('meetings')} name="meetings" />
-      <ChatTabButton {...getSelection('chat')} name="chat" />
-      <TabButton {...getSelection('settings')} name="settings" />
+      <TabButton {...getTabSelection('index')} name="home" />
+      <TabButton {...getTabSelection('chapters')} name="chapters" />
+      <TabButton {...getTabSelection('meetings')} name="meetings" />
+      <ChatTabButton {...getTabSelection('chat')} name="chat" />
+      <TabButton {...getTabSelection('settings')} name="settings" />
     </TabBar>
   ) : (
     <TabBar bottomInset={insets.bottom}>
-      <TabButton {...getSelection('index')} name="students" />
-      <ReviewsTabButton {...getSelection('reviews')} name="reviews" />
-      <MeetingsTabButton {...getSelection('meetings')} name="meetings" />
-      <ChatTabButton {...getSelection('chat')} name="chats" />
-      <TabButton {...getSelection('settings')} name="settings" />
+      <TabButton {...getTabSelection('index')} name="students" />
+      <ReviewsTabButton {...getTabSelection('reviews')} name="reviews" />
+      <MeetingsTabButton {...getTabSelection('meetings')} name="meetings" />
+      <ChatTabButton {...getTabSelection('chat')} name="chats" />
+      <TabButton {...getTabSelection('settings')} name="settings" />
     </TabBar>
   );
 }
