@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/button';
 import { Text } from '@/components/ui/text';
-import { SPACING } from '@/constants/theme';
 import type { Supervision } from '@/domain/supervisions/supervision';
 import { useSetSupervisionStatus } from '@/hooks/supervisions/use-set-supervision-status';
 
@@ -14,7 +13,7 @@ export function ReactivateControl({ supervision }: { supervision: Supervision })
 
   if (supervision.deletedMemberIds.includes(supervision.studentId)) {
     return (
-      <Text color="neutral" style={{ paddingBottom: SPACING.sm }}>
+      <Text color="neutral">
         {t('supervisions.reactivation.accountDeleted', { name: supervision.studentName })}
       </Text>
     );

@@ -23,11 +23,7 @@ export function Notice({ variant, icon, title, message, children }: NoticeProps)
   return (
     <Row
       align={children ? 'flex-start' : 'center'}
-      style={[
-        styles.notice,
-        Boolean(children) && styles.withControls,
-        { backgroundColor: colors[`${variant}Container`] },
-      ]}
+      style={[styles.notice, { backgroundColor: colors[`${variant}Container`] }]}
     >
       <Icon name={icon} size={title ? 'lg' : 'md'} color={variant} />
       <Column fill align="flex-start">
@@ -56,6 +52,4 @@ export function ErrorNotice({ message }: { message: string | null }): ReactNode 
 
 const styles = StyleSheet.create({
   notice: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md, borderRadius: RADII.card },
-  // A control's touch target already pads the lower edge.
-  withControls: { paddingBottom: SPACING.xs },
 });
